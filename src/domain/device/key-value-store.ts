@@ -1,0 +1,6 @@
+/** Device-only text storage. Each method rejects when the underlying storage fails. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

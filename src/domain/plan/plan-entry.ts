@@ -1,0 +1,17 @@
+import * as z from 'zod';
+import { MEAL_SLOTS } from '@domain/recipe/recipe';
+import { createTextSchema, idSchema, localDateSchema, titleSchema } from '@domain/validation/field-schemas';
+import { LIMITS } from '@domain/validation/limits';
+
+export const noteSchema = createTextSchema(LIMITS.noteLength);
+
+export const planEntrySchema = z.object({
+  id: idSchema,
+  date: localDateSchema,
+  slot: z.enum(MEAL_SLOTS),
+  recipeId: idSchema.nullable(),
+  note: noteSchema.nullable(),
+  /** The recipe's title, shown as a note when the recipe no longer exists. */
+  title: titleSchema.nullable().default(null),
+});
+export type PlanEntry = z.infer<typeof planEntrySchema>;

@@ -1,0 +1,21 @@
+/** Size limits shared by the forms, the device store and the functions. firestore.rules mirrors them. */
+export const LIMITS = {
+  nameLength: 60,
+  unitLength: 20,
+  quantity: 10_000,
+  householdSize: 12,
+  titleLength: 100,
+  minutes: 600,
+  servings: 48,
+  ingredientCount: 60,
+  stepCount: 50,
+  stepLength: 1_000,
+  noteLength: 100,
+  shoppingSourceCount: 100,
+  pastedTextLength: 20_000,
+  pastedLineCount: 200,
+  inventoryRowCount: 3_000,
+  recipeRowCount: 1_000,
+  shoppingRowCount: 1_000,
+  scansPerDay: 10,
+} as const;
