@@ -13,6 +13,8 @@ const shoppingSourceSchema = amountSchema.extend({
   recipeId: idSchema,
   planEntryId: idSchema.nullable().default(null),
   title: titleSchema,
+  /** True once the user has edited the row's total. The amount then no longer adds to that total. */
+  isOverridden: z.boolean().default(false),
 });
 export type ShoppingSource = z.infer<typeof shoppingSourceSchema>;
 
@@ -24,5 +26,7 @@ export const shoppingItemSchema = amountSchema.extend({
   checked: z.boolean(),
   createdAt: timestampSchema,
   sources: z.array(shoppingSourceSchema).max(LIMITS.shoppingSourceCount).default([]),
+  /** The amounts that the user typed or edited, one per dimension (mass, volume, count). */
+  manualAmounts: z.array(amountSchema).max(LIMITS.shoppingSourceCount).default([]),
 });
 export type ShoppingItem = z.infer<typeof shoppingItemSchema>;
