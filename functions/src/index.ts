@@ -1,0 +1,4 @@
+// Must stay first: a callable reads the global options when it is defined.
+import './callable/configure-runtime';
+
+export { deleteAccount } from './account/delete-account';
