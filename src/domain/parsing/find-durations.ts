@@ -24,7 +24,7 @@ const TERM_SEPARATOR = /^(?: and | )?/i;
 const IMPLICIT_MINUTES = /^[0-5]\d\b/;
 const ORDINAL_SECOND = /^a second\b/i;
 const BETWEEN_RANGE = /^between (\S+) and /i;
-const WORD = /[^\s([~≈*"“–—-]+/g;
+const WORD = /[^\s:([~≈*"“–—-]+/g;
 
 function matchTerm(text: string): PrefixMatch<DurationTerm> | null {
   const count = matchRange(text, matchNumber);

@@ -17,7 +17,7 @@ const INCOMPLETE_END = /(?:[,;]|\b(?:a|an|the|and|or|of|to|with|for|at|into|unti
 /** Text that is hard-wrapped breaks at no fewer columns than this. */
 const MIN_WRAP_WIDTH = 30;
 
-export function hasStepNumber(line: string): boolean {
+function hasStepNumber(line: string): boolean {
   return STEP_NUMBER.test(line);
 }
 

@@ -1,0 +1,133 @@
+import { findFood } from '@domain/food/find-food';
+import { hasOnlyDescriptors } from './descriptors';
+import { matchAmount, parseAmountText, type TypedAmount } from './match-amount';
+import { isUnitText, matchUnit } from './match-unit';
+import { isNote, isQualifier, stripInlineNote } from './notes';
+import { splitClauses, type Clause } from './split-clauses';
+
+/** The amount of a line, and the clauses that remain without it. */
+export interface ExtractedAmount {
+  amount: TypedAmount | null;
+  clauses: Clause[];
+}
+
+const NAME_WITH_LEADING_NUMBER =
+  /^(?:00+ |\d\d\/\d\d |[\d.,]+ ?(?:%|percent\b)|(?:5|five|7|seven)[ -]spice\b|(?:7|seven)[ -]?up\b|(?:1000|one thousand) island|half[ -]?(?:and|&|'?n'?)[ -]?half|half[ -]fat|quarter[ -]pounder|\w+[ -](?:minute|grain|year)[ -]\w|(?:[3-5]|three|four|five) (?:cheese (?:pizza|blend|sauce|ravioli|tortellini)|bean (?:salad|chill?i|soup|mix))\b|(?:3|three) musketeers)/i;
+const NAME_WITH_TRAILING_NUMBER =
+  /(?:\b(?:type|tipo|no\.?|nr\.?|number|size|grade|stage|vitamin|omega|heinz)[ -]\d+| 00+| \d\d\/\d\d)$/i;
+const VAGUE_AMOUNT =
+  /^(?:a few|few|some|several|a little(?! gem)(?: bit)?|a bit|a touch|a lot|lots|plenty)(?: of)? /i;
+const CITRUS_PART =
+  /^(?:the )?(?:(?:finely |freshly )?(?:grated|squeezed) )?(?:juice|zest|rind)(?: (?:and|&) (?:juice|zest))? (?:of|from) /i;
+const NAME_PREFIX = /^\s*(?:of )?(?:an? |the )?/i;
+const WORD_BOUNDARY = /^(?:$|[\s,;:|(])/;
+const TRAILING_AMOUNT_START = /[ (=]|-(?=\d+ ?[a-z])|[a-z](?=\d|×)/gi;
+/** After an unknown name, a number from this value up is a part of the name: "Kronenbourg 1664". */
+const MIN_PRODUCT_NUMBER = 100;
+
+function splitNameClauses(text: string): Clause[] {
+  return splitClauses(` ${text.replace(NAME_PREFIX, '')}`).map((clause) => ({
+    ...clause,
+    text: clause.text.replace(/^of /i, ''),
+  }));
+}
+
+function startsWithKnownFood(text: string): boolean {
+  return Boolean(findFood(stripInlineNote(splitClauses(text)[0]?.text ?? '')));
+}
+
+/** Reads a spreadsheet row, in which the number and the unit are separate cells in any order. */
+function extractCellAmount(line: string): ExtractedAmount | null {
+  const cells = splitClauses(line);
+  const unitCell = cells.find(({ text }) => isUnitText(text) && !findFood(text));
+  if (!unitCell) return null;
+  const numberCells = cells.filter(({ text }) => parseAmountText(text)?.conversion === null);
+  const precedingCell = cells[cells.indexOf(unitCell) - 1];
+  const numberCell = numberCells.find((cell) => cell === precedingCell) ?? numberCells[0];
+  if (!numberCell) return null;
+  return {
+    amount: parseAmountText(`${numberCell.text} ${unitCell.text}`),
+    clauses: cells.filter((cell) => cell !== unitCell && !numberCells.includes(cell)),
+  };
+}
+
+function extractVagueAmount(line: string): ExtractedAmount | null {
+  if (!VAGUE_AMOUNT.test(line)) return null;
+  const rest = line.replace(VAGUE_AMOUNT, '');
+  return { amount: null, clauses: splitNameClauses(matchUnit(rest)?.rest || rest) };
+}
+
+function extractLeadingAmount(line: string): ExtractedAmount | null {
+  const match = NAME_WITH_LEADING_NUMBER.test(line) ? null : matchAmount(line.replace(CITRUS_PART, ''));
+  if (!match) return null;
+  const { value: amount, rest } = match;
+  // A number joined to a word is a count only before a known food: "2eggs", but not "7up".
+  if (!amount.conversion && !WORD_BOUNDARY.test(rest) && !startsWithKnownFood(rest)) return null;
+  const clauses = splitNameClauses(rest);
+  // In "4 cloves", the unit word is the food.
+  const unitWord = line.slice(0, line.length - rest.length).replace(/^.*[\s\d]/, '');
+  if (findFood(unitWord) && clauses.every(({ text }) => isNote(text))) {
+    return { amount, clauses: splitClauses(unitWord + rest) };
+  }
+  return { amount, clauses };
+}
+
+/** Reads a unit without a number as one of that unit: "bunch of mint", "dozen eggs". */
+function extractImplicitAmount(line: string): ExtractedAmount | null {
+  const match = /^[a-z]{3}/i.test(line) ? matchAmount(`1 ${line}`) : null;
+  if (!match?.value.conversion || !match.rest.startsWith(' ')) return null;
+  if (!/^ of /i.test(match.rest) && !startsWithKnownFood(match.rest)) return null;
+  return { amount: match.value, clauses: splitNameClauses(match.rest) };
+}
+
+function isProductNumber(name: string, { quantity, conversion }: TypedAmount, isJoined: boolean): boolean {
+  return !conversion && !findFood(name) && (isJoined || quantity >= MIN_PRODUCT_NUMBER);
+}
+
+/** Reads an amount that follows the name in the same clause: "milk 1,5 l", "eggs x6". */
+function extractTrailingAmount(line: string): ExtractedAmount | null {
+  const [firstClause, ...otherClauses] = splitClauses(line);
+  if (!firstClause || NAME_WITH_TRAILING_NUMBER.test(firstClause.text)) return null;
+  for (const { 0: boundary, index } of firstClause.text.matchAll(TRAILING_AMOUNT_START)) {
+    const match = matchAmount(firstClause.text.slice(index + 1));
+    if (!match) continue;
+    const isJoined = /[a-z]/i.test(boundary);
+    const name = firstClause.text.slice(0, isJoined ? index + 1 : index);
+    const rest = match.rest.replace(/^[).]/, '');
+    const isClauseEnd = rest.trim() === '' || isNote(rest.trim()) || isQualifier(rest.trim(), name);
+    const isAmountEnd =
+      WORD_BOUNDARY.test(rest) && !NAME_WITH_LEADING_NUMBER.test(firstClause.text.slice(index + 1));
+    const isNamePart = /(?:and|&|n'?)$/i.test(name) && /half/i.test(name);
+    if (isClauseEnd && isAmountEnd && !isNamePart && !isProductNumber(name, match.value, boundary !== ' ')) {
+      return {
+        amount: match.value,
+        clauses: [...splitClauses(name), ...splitClauses(rest), ...otherClauses],
+      };
+    }
+  }
+  return null;
+}
+
+/** Reads an amount that is a clause of its own: "sugar: 2 tbsp", "onions (3)". */
+function extractClauseAmount(line: string): ExtractedAmount | null {
+  const clauses = splitClauses(line);
+  for (const clause of clauses.slice(1)) {
+    const match = NAME_WITH_LEADING_NUMBER.test(`${clause.text} `) ? null : matchAmount(clause.text);
+    const rest = match?.rest.trim() ?? '';
+    if (match && (rest === '' || hasOnlyDescriptors(rest) || isNote(rest))) {
+      return { amount: match.value, clauses: clauses.filter((other) => other !== clause) };
+    }
+  }
+  return null;
+}
+
+export function extractAmount(line: string): ExtractedAmount {
+  return (
+    extractCellAmount(line) ??
+    extractVagueAmount(line) ??
+    extractLeadingAmount(line) ??
+    extractImplicitAmount(line) ??
+    extractTrailingAmount(line) ??
+    extractClauseAmount(line) ?? { amount: null, clauses: splitClauses(line) }
+  );
+}

@@ -1,0 +1,64 @@
+import trim from 'lodash/trim';
+import { findFood } from '@domain/food/find-food';
+import { countLeadingDescriptors, hasOnlyDescriptors, isUnambiguousDescriptor } from './descriptors';
+import { parseAmountText } from './match-amount';
+import { isUnitText } from './match-unit';
+import { normalizeLine } from './normalize-text';
+
+const OPTIONAL_MARKER =
+  /(?<!not )\b(?:optional(?:ly)?\b(?:,? but \w+(?: \w+)?)?|opt\b\.?|if (?:desired|using|liked|available|you (?:like|want|wish|have(?: it| any| some| them)?))\b)/gi;
+const LEADING_PUNCTUATION = /^(?:\(\)|\[\]|[\s:,–—-])+/;
+const NOTE_START =
+  /^(?:any|as|at|but|cut|depending|e\.?g|for|from|ideally|if|in|into|just|left|like|(?:more|extra) (?:for|to|as|if)|not|note|on|or|plus|preferably|room|see|such|to|with|without)\b(?!-)/i;
+const NOTE_END =
+  /\b(?:(?!\w*eed$)[a-z]{3,}ed|only|off|on|in|out|aside|dry|fine|thin|thick|lengthwise|lengthways|crosswise|each|total|temp|temperature|best|works|too|[a-z]{4,}ly)$/i;
+const NOTE_WORD =
+  /^(?:zest and juice|juice and zest|zest|soft|organic|raw|yes|no|true|false|fridge|freezer|pantry|counter)$/i;
+const PRICE_OR_DATE = /^(?:[$£€₹] ?[\d.,]+|[\d.,]+ ?[$£€₹]|\d{1,4}[-/.]\d\d?[-/.]\d{1,4})$/;
+const INLINE_NOTE_START =
+  /^(?:(?:or )?(?:more |less )?to (?:taste|serve|garnish|finish|decorate|season|drizzle|dust|cover|coat|fry)|for (?:the |\w+ing\b|garnish|decoration)|as (?:needed|required|desired|per taste)|if (?:needed|necessary|required)|plus (?:more|extra|a little)|(?:at )?room temp|such as |cut (?:in|into|up)\b|broken into |of (?:your )?choice)/i;
+// Words that select another product, although the catalog may not list the combination.
+const QUALIFIER =
+  /^(?:fresh|canned|tinned|cooked|dried|frozen|ground|pickled|roasted|smoked|salted|unsalted|sweetened|unsweetened|vegan|vegetarian|plant-based|decaf|(?:semi-)?skimmed|(?:low|full|reduced|half)[ -](?:fat|sodium)|\w+[ -]free)$/i;
+
+/** Returns `text` unchanged when it has no marker such as "optional" or "if you like". */
+export function stripOptionalMarker(text: string): string {
+  const strippedText = text.replace(OPTIONAL_MARKER, '');
+  return strippedText === text ? text : normalizeLine(strippedText.replace(LEADING_PUNCTUATION, ''));
+}
+
+/** Whether `clause`, written after `name`, selects a kind of it: "beef, ground" or "milk (oat)". */
+export function isQualifier(clause: string, name: string): boolean {
+  if (QUALIFIER.test(clause)) return true;
+  const qualifiedFood = findFood(`${clause} ${name}`);
+  if (!qualifiedFood) return false;
+  return qualifiedFood.name !== findFood(name)?.name || (!findFood(clause) && !isNote(clause));
+}
+
+/** Whether `text` is a remark on the food before it, and not another food. */
+export function isNote(text: string): boolean {
+  const clause = trim(stripOptionalMarker(text), ' .,!?*()-–—').replace(/^and /i, '');
+  if (clause === '' || NOTE_START.test(clause)) return true;
+  if (NOTE_WORD.test(clause) || PRICE_OR_DATE.test(clause) || hasOnlyDescriptors(clause)) return true;
+  if (findFood(clause)) return false;
+  if (parseAmountText(clause) || isUnitText(clause)) return true;
+  const words = clause.split(' ');
+  const remainder = words.slice(countLeadingDescriptors(words)).join(' ');
+  return NOTE_START.test(remainder) || NOTE_END.test(remainder) || / (?:cut|into) /i.test(clause);
+}
+
+/** Removes a note that follows the name without a delimiter: "salt to taste", "onion finely chopped". */
+export function stripInlineNote(text: string): string {
+  const words = text.split(' ');
+  const firstCandidateIndex = countLeadingDescriptors(words) + 1;
+  const noteIndex = words.findIndex((word, index) => {
+    if (index < firstCandidateIndex) return false;
+    const suffix = words.slice(index).join(' ');
+    return (
+      INLINE_NOTE_START.test(suffix) ||
+      PRICE_OR_DATE.test(suffix) ||
+      (isUnambiguousDescriptor(word) && isNote(suffix))
+    );
+  });
+  return noteIndex === -1 ? text : words.slice(0, noteIndex).join(' ');
+}

@@ -1,0 +1,53 @@
+import { createFailure, createSuccess, type Result } from '@core/result';
+import type { Unit } from '@domain/amount/unit';
+import { countCharacters } from '@domain/validation/field-schemas';
+import { LIMITS } from '@domain/validation/limits';
+import { cleanLine } from './clean-line';
+import { extractAmount } from './extract-amount';
+import { extractName } from './extract-name';
+import type { TypedAmount } from './match-amount';
+import { stripOptionalMarker } from './notes';
+import { validateQuantity, type QuantityProblem } from './parse-quantity';
+
+export interface ParsedLine {
+  name: string;
+  quantity: number | null;
+  unit: Unit | null;
+  /** False for a bare count ("2 milk"), whose `unit` is only the default, "pcs". */
+  hasExplicitUnit: boolean;
+  optional: boolean;
+}
+
+export type LineProblem = QuantityProblem | 'no-name' | 'name-too-long';
+
+type ParsedAmount = Pick<ParsedLine, 'quantity' | 'unit' | 'hasExplicitUnit'>;
+
+/** A longer item is rejected unparsed, which bounds the parsing time of each item. */
+export const MAX_ITEM_LENGTH = 300;
+const BUTTER_NAME = /\b(?:butter|margarine)$/i;
+const GRAMS_PER_BUTTER_STICK = 113;
+
+function resolveAmount(amount: TypedAmount | null, name: string): Result<ParsedAmount, QuantityProblem> {
+  if (!amount || amount.conversion?.unit === null) {
+    return createSuccess({ quantity: null, unit: null, hasExplicitUnit: false });
+  }
+  const isButterStick = amount.conversion?.id === 'stick' && BUTTER_NAME.test(name);
+  const quantity = validateQuantity(amount.quantity * (isButterStick ? GRAMS_PER_BUTTER_STICK : 1));
+  if (!quantity.ok) return quantity;
+  const unit = isButterStick ? 'g' : (amount.conversion?.unit ?? 'pcs');
+  return createSuccess({ quantity: quantity.value, unit, hasExplicitUnit: amount.conversion !== null });
+}
+
+/** Parses one typed or pasted item, such as "2 lemons" or "milk 1,5 l". */
+export function parseLine(text: string): Result<ParsedLine, LineProblem> {
+  const line = cleanLine(text);
+  if (line.length > MAX_ITEM_LENGTH) return createFailure('name-too-long');
+  const itemText = stripOptionalMarker(line);
+  const { amount, clauses } = extractAmount(itemText);
+  const name = extractName(clauses, amount?.conversion === null);
+  const parsedAmount = resolveAmount(amount, name);
+  if (name === '') return createFailure('no-name');
+  if (countCharacters(name) > LIMITS.nameLength) return createFailure('name-too-long');
+  if (!parsedAmount.ok) return parsedAmount;
+  return createSuccess({ name, ...parsedAmount.value, optional: itemText !== line });
+}

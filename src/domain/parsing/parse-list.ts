@@ -1,0 +1,89 @@
+import { createFailure, createSuccess, type Result } from '@core/result';
+import { findFood } from '@domain/food/find-food';
+import { LIMITS } from '@domain/validation/limits';
+import { cleanLine } from './clean-line';
+import { getHeadingText, isListHeading, isMarkedHeading } from './headings';
+import { isTextTooLong, splitLines } from './normalize-text';
+import { isNote } from './notes';
+import { parseLine, type LineProblem, type ParsedLine } from './parse-line';
+import { isMetadataLine } from './recipe-metadata';
+import { splitClauses } from './split-clauses';
+import { splitItems } from './split-items';
+
+export interface ParsedEntry {
+  /** The item as it was typed, without its bullet or list number. */
+  text: string;
+  result: Result<ParsedLine, LineProblem>;
+}
+
+export type ListProblem = 'text-too-long' | 'too-many-lines';
+
+const COLUMN_NAME =
+  /^(?:items?|names?|(?:item|product) name|foods?|products?|ingredients?|description|qty\.?|quantity|amount|units?|measure|notes?|location|category|price)$/i;
+// Words that can name a food, but that name a group of foods when they are formatted as a heading.
+const GROUP_NAME =
+  /^(?:base|batter|cake|crust|dough|dressing|drinks|filling|frosting|fruits?|garnish|glaze|herbs|icing|marinade|meats?|salad|sauce|snacks|spices|toppings?|veg|vegetables|veggies)$/i;
+const LABELED_LINE = /^([^:]{1,50}):\s(.+)$/;
+const OPTIONAL_WORD = /\boptional\b/i;
+
+function isHeaderRow(line: string): boolean {
+  const cells = splitClauses(line).map(({ text }) => text);
+  const columnNameCount = cells.filter((cell) => COLUMN_NAME.test(cell)).length;
+  return columnNameCount >= 2 && !/\d/.test(line);
+}
+
+/** Whether `text` has an amount or names a known food. */
+export function isItemText(text: string): boolean {
+  const result = parseLine(text);
+  return result.ok && (result.value.quantity !== null || Boolean(findFood(result.value.name)));
+}
+
+function isSectionHeading(line: string): boolean {
+  if (isListHeading(line)) return true;
+  const text = getHeadingText(line);
+  return isMarkedHeading(line) && (GROUP_NAME.test(text) || !isItemText(text));
+}
+
+/** Splits "Dairy: milk, cheese" into its heading and its items. Either part can be absent. */
+function splitHeading(line: string, isLastLine: boolean): { heading: string | null; itemsText: string } {
+  // A heading needs a line below it, so a final line is always an item.
+  if (!isLastLine && isSectionHeading(line)) return { heading: line, itemsText: '' };
+  const itemsText = cleanLine(line);
+  const [, label = '', labeledText = ''] = LABELED_LINE.exec(itemsText) ?? [];
+  const hasHeading = (isListHeading(label) || GROUP_NAME.test(label)) && !isNote(labeledText);
+  return hasHeading ? { heading: label, itemsText: labeledText } : { heading: null, itemsText };
+}
+
+function parseEntry(text: string, isOptional: boolean): ParsedEntry {
+  const result = parseLine(text);
+  return {
+    text,
+    result: result.ok && isOptional ? createSuccess({ ...result.value, optional: true }) : result,
+  };
+}
+
+/** Parses normalized lines. The items under a heading with the word "optional" are optional. */
+export function extractEntries(lines: string[]): Result<ParsedEntry[], 'too-many-lines'> {
+  const nonBlankLines = lines.filter((line) => line !== '');
+  if (nonBlankLines.length > LIMITS.pastedLineCount) return createFailure('too-many-lines');
+  const listLines = nonBlankLines.filter((line) => !isMetadataLine(line) && !isHeaderRow(cleanLine(line)));
+  const entries: ParsedEntry[] = [];
+  let sectionHeading = '';
+  for (const [index, line] of listLines.entries()) {
+    const { heading, itemsText } = splitHeading(line, index === listLines.length - 1);
+    if (itemsText === '') {
+      sectionHeading = heading ?? sectionHeading;
+      continue;
+    }
+    const items = splitItems(itemsText);
+    if (entries.length + items.length > LIMITS.pastedLineCount) return createFailure('too-many-lines');
+    const isOptional = OPTIONAL_WORD.test(heading ?? sectionHeading);
+    entries.push(...items.map((item) => parseEntry(item, isOptional)));
+  }
+  return createSuccess(entries);
+}
+
+/** Parses a typed or pasted list into one entry for each item. Headings and blank lines give no entry. */
+export function parseList(text: string): Result<ParsedEntry[], ListProblem> {
+  return isTextTooLong(text) ? createFailure('text-too-long') : extractEntries(splitLines(text));
+}

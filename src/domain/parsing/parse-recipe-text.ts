@@ -1,0 +1,93 @@
+import dropWhile from 'lodash/dropWhile';
+import { createFailure, createSuccess, type Result } from '@core/result';
+import { titleSchema } from '@domain/validation/field-schemas';
+import { cleanLine } from './clean-line';
+import { getHeadingText, isIngredientsHeading, isListHeading, isMethodHeading } from './headings';
+import { isTextTooLong, splitLines, stripBullets } from './normalize-text';
+import { extractEntries, isItemText, type ListProblem, type ParsedEntry } from './parse-list';
+import { extractSteps } from './parse-steps';
+import { findMinutes, findServings, isMetadataLine } from './recipe-metadata';
+
+/** A part that the text lacks is null or empty. */
+export interface ParsedRecipeText {
+  title: string | null;
+  servings: number | null;
+  minutes: number | null;
+  ingredients: ParsedEntry[];
+  steps: string[];
+}
+
+type SectionName = 'introduction' | 'ingredients' | 'method';
+type Sections = Record<SectionName, string[]>;
+
+const INSTRUCTION_START =
+  /^(?:step ?\d|(?:add|arrange|bake|beat|blend|boil|bring|chop|combine|cook|cut|dice|drain|first|fry|grease|heat|in a|let|meanwhile|melt|mash|mix|peel|place|pour|preheat|put|rinse|saut[eé]|season|serve|sift|simmer|soak|start|stir|toss|wash|whisk),? (?!fry\b))/i;
+const SENTENCE = /^\S+(?: \S+){3,}[.!]$/;
+const TITLE_LABEL = /^(?:title|recipe): /i;
+const SERVINGS_SUFFIX = /(?: \(|, | [-–—] )(?:serves|makes|feeds|for) \d.*$/i;
+
+function isInstructionLine(line: string): boolean {
+  const text = cleanLine(line);
+  return INSTRUCTION_START.test(text) || (SENTENCE.test(text) && !isItemText(line));
+}
+
+/** A food name in the first line is the title only when it is set apart: "Hummus", then a blank line. */
+function findTitle(firstLine: string, secondLine: string, hasIngredientsHeading: boolean): string | null {
+  const isStructural = isListHeading(firstLine) || isMethodHeading(firstLine) || isMetadataLine(firstLine);
+  if (isStructural || stripBullets(firstLine) !== firstLine) return null;
+  const title = getHeadingText(firstLine).replace(TITLE_LABEL, '').replace(SERVINGS_SUFFIX, '');
+  if (!titleSchema.safeParse(title).success) return null;
+  if (hasIngredientsHeading) return title;
+  if (isInstructionLine(firstLine)) return null;
+  const isSetApart = secondLine === '' || isMetadataLine(secondLine) || firstLine.startsWith('#');
+  return !isItemText(title) || (isSetApart && !/\d/.test(title)) ? title : null;
+}
+
+/** Assigns each line to a section by the headings. Where a heading is absent, the wording decides. */
+function splitSections(lines: string[]): Sections {
+  const hasIngredientsHeading = lines.some(isIngredientsHeading);
+  const hasMethodHeading = lines.some(isMethodHeading);
+  const sections: Sections = { introduction: [], ingredients: [], method: [] };
+  let sectionName: SectionName = hasIngredientsHeading ? 'introduction' : 'ingredients';
+  for (const line of lines) {
+    if (isIngredientsHeading(line)) {
+      sectionName = 'ingredients';
+      continue;
+    }
+    const startsMethod: boolean = hasMethodHeading
+      ? isMethodHeading(line)
+      : sectionName === 'ingredients' && !isMetadataLine(line) && isInstructionLine(line);
+    if (startsMethod) sectionName = 'method';
+    sections[sectionName].push(line);
+  }
+  return sections;
+}
+
+/** Splits "Ingredients: eggs, milk" into the heading and a line of its own. */
+function splitInlineHeading(line: string): string[] {
+  const [, label = '', content = ''] = /^([^:]+): (.+)$/.exec(line) ?? [];
+  const hasHeading = isIngredientsHeading(label) || isMethodHeading(label);
+  return hasHeading && !isMetadataLine(line) ? [label, content] : [line];
+}
+
+/** Splits a whole pasted recipe into the fields of the recipe form. */
+export function parseRecipeText(text: string): Result<ParsedRecipeText, ListProblem> {
+  if (isTextTooLong(text)) return createFailure('text-too-long');
+  const lines = dropWhile(splitLines(text), (line) => line === '').flatMap(splitInlineHeading);
+  const [firstLine = '', secondLine = ''] = lines;
+  const title = findTitle(firstLine, secondLine, lines.some(isIngredientsHeading));
+  const sections = splitSections(title === null ? lines : lines.slice(1));
+  const ingredients = extractEntries(sections.ingredients);
+  if (!ingredients.ok) return ingredients;
+  const titleLine = title === null ? '' : firstLine;
+  // The introduction is searched whole, because web pages put a label and its value on separate lines.
+  const metadataLines = [...sections.ingredients, ...sections.method].filter(isMetadataLine);
+  const metadata = [titleLine, ...sections.introduction, ...metadataLines].join('\n');
+  return createSuccess({
+    title,
+    servings: findServings(metadata),
+    minutes: findMinutes(metadata),
+    ingredients: ingredients.value,
+    steps: extractSteps(sections.method),
+  });
+}
