@@ -1,0 +1,112 @@
+import {
+  collection,
+  disableNetwork,
+  doc,
+  type DocumentReference,
+  type DocumentSnapshot,
+  enableNetwork,
+  type Firestore,
+  getDocFromServer,
+  onSnapshot,
+  orderBy,
+  query,
+  type QuerySnapshot,
+  serverTimestamp,
+  setDoc,
+  startAfter,
+} from 'firebase/firestore';
+import type { CollectionName } from '@domain/household/collections';
+import type { ServerRow } from '../row-version';
+import type { RemoteStore } from '../sync-ports';
+import {
+  decodeRowDocument,
+  decodeScanUsage,
+  encodeRowDocument,
+  fromEpochMicroseconds,
+  toEpochMilliseconds,
+} from './row-documents';
+
+const WITH_METADATA = { includeMetadataChanges: true };
+
+/** The SDK overlays this device's in-flight writes on its snapshots. Those documents are left out. */
+function getChangedServerRows(collectionName: CollectionName, snapshot: QuerySnapshot): ServerRow[] {
+  return snapshot
+    .docChanges(WITH_METADATA)
+    .filter((change) => change.type !== 'removed' && !change.doc.metadata.hasPendingWrites)
+    .flatMap(
+      (change) =>
+        decodeRowDocument({ collection: collectionName, id: change.doc.id }, change.doc.data()) ?? [],
+    );
+}
+
+async function fetchServerDocument(reference: DocumentReference): Promise<DocumentSnapshot> {
+  const snapshot = await getDocFromServer(reference);
+  if (snapshot.metadata.hasPendingWrites) {
+    throw new Error(`An in-flight write hides the server's version of ${reference.path}.`);
+  }
+  return snapshot;
+}
+
+export function createFirestoreRemote(firestore: Firestore, userId: string): RemoteStore {
+  const userDocument = doc(firestore, 'users', userId);
+  let isNetworkEnabled = true;
+
+  return {
+    observeCollection: (collectionName, initialCursor, { onNext, onError }) => {
+      // Unlike a where() filter, startAfter() keeps a document in the result while its server timestamp is
+      // pending. hasPendingWrites is then true until the listener has received every earlier change.
+      const changedRows = query(
+        collection(userDocument, collectionName),
+        orderBy('syncedAt'),
+        startAfter(fromEpochMicroseconds(initialCursor)),
+      );
+      let cursor = initialCursor;
+      function handleSnapshot(snapshot: QuerySnapshot): void {
+        const { fromCache, hasPendingWrites } = snapshot.metadata;
+        const rows = getChangedServerRows(collectionName, snapshot);
+        for (const { syncedAt } of rows) cursor = Math.max(cursor, syncedAt);
+        onNext({ rows, isCurrent: !fromCache, cursor: fromCache || hasPendingWrites ? null : cursor });
+      }
+      return onSnapshot(changedRows, WITH_METADATA, handleSnapshot, onError);
+    },
+
+    observeScanUsage: ({ onNext, onError }) => {
+      function handleSnapshot(snapshot: DocumentSnapshot): void {
+        if (!snapshot.metadata.fromCache) onNext(decodeScanUsage(snapshot.data()));
+      }
+      return onSnapshot(doc(userDocument, 'usage', 'scans'), WITH_METADATA, handleSnapshot, onError);
+    },
+
+    writeRow: async (write) => {
+      try {
+        // Merging preserves the fields that a later release has added to the row.
+        await setDoc(doc(userDocument, write.collection, write.id), encodeRowDocument(write, userId), {
+          merge: true,
+        });
+        return 'accepted';
+      } catch {
+        // The SDK retries transient errors itself.
+        return 'rejected';
+      }
+    },
+
+    fetchRow: async ({ collection: collectionName, id }) => {
+      const snapshot = await fetchServerDocument(doc(userDocument, collectionName, id));
+      return decodeRowDocument({ collection: collectionName, id }, snapshot.data());
+    },
+
+    fetchServerTime: async () => {
+      const probe = doc(userDocument, 'clock', 'probe');
+      await setDoc(probe, { syncedAt: serverTimestamp() });
+      const snapshot = await fetchServerDocument(probe);
+      return toEpochMilliseconds(snapshot.get('syncedAt'));
+    },
+
+    // The SDK does not observe a phone's network. Re-enabling it skips a backoff of up to a minute.
+    setNetworkEnabled: (isEnabled) => {
+      if (isEnabled === isNetworkEnabled) return;
+      isNetworkEnabled = isEnabled;
+      void (isEnabled ? enableNetwork(firestore) : disableNetwork(firestore));
+    },
+  };
+}
