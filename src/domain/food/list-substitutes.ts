@@ -1,8 +1,9 @@
 import once from 'lodash/once';
 import union from 'lodash/union';
 import without from 'lodash/without';
-import { ONE_WAY_SUBSTITUTES, SUBSTITUTE_GROUPS } from './data/substitutes';
+import { INTERCHANGEABLE_FAMILIES, ONE_WAY_SUBSTITUTES, SUBSTITUTE_GROUPS } from './data/substitutes';
 import { findFood } from './find-food';
+import { listLineage } from './food-index';
 import { splitList } from './split-list';
 
 /** Variants that are separate foods, yet often stand in for the plain food and the reverse. */
@@ -22,7 +23,19 @@ function listVariantNames(name: string): string[] {
   return prefixes.map((prefix) => (name.startsWith(prefix) ? name.slice(prefix.length) : prefix + name));
 }
 
+const getInterchangeableFamilies = once(() => new Set(splitList(INTERCHANGEABLE_FAMILIES)));
+
+function listFamilyNames(name: string): string[] {
+  const food = findFood(name);
+  const lineageNames = food ? listLineage(food).map((member) => member.name) : [];
+  return lineageNames.filter((lineageName) => getInterchangeableFamilies().has(lineageName));
+}
+
 /** Returns the canonical names of foods that can stand in for the canonical `name`, best first. */
 export function listSubstitutes(name: string): string[] {
-  return [...listVariantNames(name), ...(getSubstituteIndex().get(name) ?? [])];
+  return union([name], listFamilyNames(name)).flatMap((relatedName) => [
+    relatedName,
+    ...listVariantNames(relatedName),
+    ...(getSubstituteIndex().get(relatedName) ?? []),
+  ]);
 }

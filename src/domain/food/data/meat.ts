@@ -1,0 +1,375 @@
+import type { FoodGroup } from '../food-definition';
+
+export const MEAT_GROUPS: readonly FoodGroup[] = [
+  // Poultry
+  {
+    defaults: {
+      category: 'meat',
+      aisle: 'meat',
+      unit: 'g',
+      location: 'fridge',
+      shelfLifeDays: 2,
+      picture: 'poultry',
+      contains: ['meat'],
+    },
+    foods: {
+      chicken: {
+        aliases: 'murgh, chicken part',
+        kinds: {
+          'whole chicken': {
+            aliases: 'roasting chicken, broiler chicken, fryer chicken',
+            unit: 'pcs',
+            gramsPerPiece: 1600,
+          },
+          'chicken breast': {
+            aliases: 'chicken fillet',
+            gramsPerPiece: 200,
+            kinds: {
+              'chicken cutlet': { aliases: 'chicken escalope', gramsPerPiece: 120 },
+              'chicken tenderloin': { aliases: 'chicken mini fillet', gramsPerPiece: 50 },
+            },
+          },
+          'chicken thigh': { gramsPerPiece: 130 },
+          'chicken drumstick': { aliases: 'drumstick', gramsPerPiece: 110 },
+          'chicken leg': { aliases: 'chicken leg quarter, chicken maryland', gramsPerPiece: 280 },
+          'chicken wing': { aliases: 'chicken drumette', gramsPerPiece: 80 },
+        },
+      },
+      'ground chicken': { aliases: 'minced chicken, chicken keema' },
+      'cooked chicken': {
+        aliases: 'roast chicken, rotisserie chicken, shredded chicken, pulled chicken',
+        aisle: 'deli',
+        shelfLifeDays: 4,
+        gramsPerMl: 0.58,
+      },
+      'chicken liver': { picture: 'steak' },
+      'chicken bone': { aliases: 'chicken carcass, chicken back', picture: 'meat-on-bone' },
+      giblet: { aliases: 'chicken giblet, gizzard, chicken gizzard' },
+      'cornish hen': { aliases: 'poussin, cornish game hen', unit: 'pcs', gramsPerPiece: 600 },
+      turkey: {
+        kinds: {
+          'turkey breast': { aliases: 'turkey cutlet, turkey steak' },
+          'turkey thigh': {},
+          'turkey leg': { aliases: 'turkey drumstick' },
+          'turkey wing': {},
+        },
+      },
+      'ground turkey': { aliases: 'minced turkey' },
+      duck: {
+        aliases: 'duckling',
+        kinds: {
+          'duck breast': { aliases: 'magret', gramsPerPiece: 220 },
+          'duck leg': { gramsPerPiece: 230 },
+        },
+      },
+      'duck confit': { aliases: 'confit duck', shelfLifeDays: 30 },
+      goose: {},
+      quail: { unit: 'pcs', gramsPerPiece: 130 },
+      pheasant: { unit: 'pcs' },
+      partridge: { unit: 'pcs' },
+      'guinea fowl': {},
+      squab: { aliases: 'pigeon', unit: 'pcs' },
+    },
+  },
+  // Red meat and offal
+  {
+    defaults: {
+      category: 'meat',
+      aisle: 'meat',
+      unit: 'g',
+      location: 'fridge',
+      shelfLifeDays: 4,
+      picture: 'steak',
+      contains: ['meat'],
+    },
+    foods: {
+      beef: {
+        kinds: {
+          steak: {
+            aliases: 'beef steak',
+            gramsPerPiece: 250,
+            kinds: {
+              'sirloin steak': {
+                aliases: 'sirloin, strip steak, new york strip, porterhouse, porterhouse steak',
+              },
+              ribeye: { aliases: 'ribeye steak, scotch fillet, entrecôte' },
+              'rump steak': {},
+              'flank steak': { aliases: 'bavette, london broil' },
+              'skirt steak': {},
+              'hanger steak': { aliases: 'onglet' },
+              'flat iron steak': {},
+              't-bone steak': { aliases: 't-bone' },
+              'round steak': { aliases: 'minute steak, cube steak' },
+              'beef tenderloin': {
+                aliases: 'filet mignon, fillet steak, beef fillet, eye fillet, fillet of beef',
+              },
+            },
+          },
+          'stewing beef': {
+            aliases:
+              'beef stew meat, stew meat, stew beef, braising steak, stewing steak, gravy beef, casserole steak',
+            kinds: {
+              'beef chuck': { aliases: 'chuck, chuck roast, chuck steak' },
+              'beef shank': { aliases: 'beef shin, shin of beef' },
+            },
+          },
+          'beef brisket': { aliases: 'brisket' },
+          'beef short rib': { aliases: 'short rib, beef rib' },
+          'beef roast': {
+            aliases: 'topside, silverside, rump roast, pot roast, top round, bottom round, eye of round',
+          },
+          'prime rib': { aliases: 'rib roast, standing rib roast' },
+          'beef cheek': {},
+        },
+      },
+      'ground meat': {
+        aliases: 'mince, minced meat, keema, qeema',
+        shelfLifeDays: 2,
+        gramsPerMl: 0.95,
+        kinds: {
+          'ground beef': { aliases: 'minced beef, beef mince, hamburger meat, ground chuck, steak mince' },
+          'ground pork': { aliases: 'minced pork, pork mince' },
+          'ground lamb': { aliases: 'minced lamb, lamb mince, lamb keema, mutton keema' },
+          'ground veal': { aliases: 'minced veal' },
+        },
+      },
+      'burger patty': {
+        aliases: 'beef burger, hamburger, burger, beef patty, hamburger patty',
+        picture: 'burger',
+        unit: 'pcs',
+        shelfLifeDays: 2,
+        contains: ['meat', 'gluten', 'egg'],
+        gramsPerPiece: 115,
+      },
+      meatball: {
+        aliases: 'beef meatball, pork meatball, turkey meatball',
+        shelfLifeDays: 2,
+        contains: ['meat', 'gluten', 'egg', 'dairy'],
+        gramsPerPiece: 30,
+      },
+      oxtail: { picture: 'meat-on-bone' },
+      'beef bone': { aliases: 'marrow bone, bone marrow, soup bone', picture: 'meat-on-bone' },
+      veal: {
+        kinds: {
+          'veal cutlet': { aliases: 'veal scaloppine, veal escalope' },
+          'veal chop': {},
+          'veal shank': { aliases: 'osso buco' },
+          'veal shoulder': {},
+          'veal breast': {},
+        },
+      },
+      pork: {
+        kinds: {
+          'pork chop': {
+            aliases: 'pork loin chop, pork cutlet, pork steak, pork loin steak',
+            gramsPerPiece: 180,
+          },
+          'pork loin': { aliases: 'pork roast, pork loin roast' },
+          'pork tenderloin': { aliases: 'pork fillet', gramsPerPiece: 450 },
+          'pork shoulder': { aliases: 'pork butt, boston butt' },
+          'pork belly': { picture: 'bacon' },
+          'pork rib': { aliases: 'sparerib, baby back rib, pork sparerib', picture: 'meat-on-bone' },
+          'pork leg': { picture: 'meat-on-bone' },
+        },
+      },
+      'pulled pork': { aisle: 'deli', contains: ['meat', 'gluten'] },
+      'ham hock': { aliases: 'pork hock, pork knuckle, smoked ham hock', picture: 'meat-on-bone' },
+      "pig's foot": { aliases: 'trotter', picture: 'meat-on-bone' },
+      lamb: {
+        kinds: {
+          'lamb chop': { aliases: 'lamb cutlet, lamb loin chop, lamb rib chop', gramsPerPiece: 100 },
+          'leg of lamb': { aliases: 'lamb leg', picture: 'meat-on-bone', gramsPerPiece: 2000 },
+          'lamb shoulder': {},
+          'lamb shank': { picture: 'meat-on-bone', gramsPerPiece: 400 },
+          'rack of lamb': { aliases: 'lamb rack' },
+          'lamb neck': {},
+          'lamb loin': { aliases: 'lamb backstrap, lamb steak' },
+        },
+      },
+      mutton: {},
+      goat: { aliases: 'chevon' },
+      venison: { aliases: 'deer, venison steak, venison loin' },
+      rabbit: { picture: 'meat-on-bone' },
+      bison: { aliases: 'buffalo meat' },
+      'wild boar': { aliases: 'boar' },
+      kangaroo: {},
+      liver: {
+        shelfLifeDays: 2,
+        kinds: {
+          'beef liver': { aliases: "calf's liver, calf liver" },
+          'lamb liver': { aliases: "lamb's liver" },
+          'pork liver': {},
+        },
+      },
+      kidney: { aliases: 'lamb kidney, beef kidney, veal kidney', shelfLifeDays: 2 },
+      tripe: { shelfLifeDays: 2 },
+      tongue: { aliases: 'beef tongue, ox tongue' },
+      sweetbread: { shelfLifeDays: 2 },
+    },
+  },
+  // Cured meat
+  {
+    defaults: {
+      category: 'meat',
+      aisle: 'deli',
+      unit: 'g',
+      location: 'fridge',
+      shelfLifeDays: 14,
+      picture: 'bacon',
+      contains: ['meat'],
+    },
+    foods: {
+      bacon: {
+        aliases: 'smoked bacon, streaky bacon',
+        shelfLifeDays: 7,
+        gramsPerPiece: 25,
+        kinds: { 'back bacon': { aliases: 'canadian bacon' }, lardon: { aliases: 'bacon lardon' } },
+      },
+      'bacon bit': {
+        aliases: 'bacon bits',
+        location: 'pantry',
+        shelfLifeDays: 180,
+        contains: ['meat', 'gluten'],
+      },
+      'turkey bacon': { shelfLifeDays: 7 },
+      pancetta: {},
+      guanciale: {},
+      'salt pork': { aliases: 'fatback' },
+      ham: {
+        aliases: 'cooked ham, baked ham, leg ham',
+        picture: 'meat-on-bone',
+        shelfLifeDays: 5,
+        gramsPerPiece: 25,
+        gramsPerMl: 0.6,
+        kinds: {
+          'smoked ham': { aliases: 'black forest ham, country ham' },
+          'honey ham': { aliases: 'honey roast ham, honey-glazed ham' },
+          gammon: { aliases: 'gammon steak', gramsPerPiece: 200 },
+        },
+      },
+      prosciutto: { aliases: 'parma ham, prosciutto di parma, prosciutto crudo', gramsPerPiece: 15 },
+      'serrano ham': { aliases: 'jamón, jamón serrano, ibérico ham', gramsPerPiece: 15 },
+      speck: {},
+      bresaola: {},
+      coppa: { aliases: 'capicola' },
+      pastrami: { shelfLifeDays: 5 },
+      'corned beef': { aliases: 'salt beef', picture: 'steak', shelfLifeDays: 5 },
+      'roast beef': { picture: 'steak', shelfLifeDays: 4 },
+      'deli turkey': {
+        aliases: 'sliced turkey, turkey slice, smoked turkey, roast turkey',
+        shelfLifeDays: 5,
+      },
+      'luncheon meat': {
+        aliases: 'lunch meat, deli meat, cold cut',
+        brands: 'spam',
+        picture: 'canned-food',
+        contains: ['meat', 'gluten', 'dairy'],
+      },
+      jerky: {
+        aliases: 'beef jerky, biltong',
+        aisle: 'snacks',
+        location: 'pantry',
+        shelfLifeDays: 180,
+        contains: ['meat', 'gluten'],
+      },
+      pâté: {
+        aliases: 'liver pâté, chicken liver pâté, liverwurst',
+        picture: 'spread-jar',
+        shelfLifeDays: 7,
+        contains: ['meat', 'dairy', 'egg', 'gluten', 'nuts'],
+      },
+      'foie gras': { picture: 'steak', shelfLifeDays: 5 },
+    },
+  },
+  // Sausages
+  {
+    defaults: {
+      category: 'meat',
+      aisle: 'meat',
+      unit: 'g',
+      location: 'fridge',
+      shelfLifeDays: 21,
+      picture: 'sausage',
+      contains: ['meat'],
+    },
+    foods: {
+      sausage: {
+        aliases: 'banger, snag',
+        unit: 'pcs',
+        shelfLifeDays: 3,
+        contains: ['meat', 'gluten'],
+        gramsPerPiece: 70,
+        kinds: {
+          'pork sausage': { aliases: 'cumberland sausage, lincolnshire sausage' },
+          'italian sausage': { aliases: 'sweet italian sausage, hot italian sausage' },
+          'breakfast sausage': { gramsPerPiece: 30 },
+          chipolata: { gramsPerPiece: 30 },
+          bratwurst: { contains: ['meat', 'gluten', 'dairy'] },
+          'beef sausage': {},
+          'chicken sausage': {},
+          'turkey sausage': {},
+          merguez: { aliases: 'lamb sausage' },
+          'smoked sausage': {
+            shelfLifeDays: 14,
+            kinds: { kielbasa: { aliases: 'polish sausage' }, andouille: {} },
+          },
+        },
+      },
+      'hot dog': {
+        aliases: 'frankfurter, wiener, frank',
+        picture: 'hot-dog',
+        unit: 'pcs',
+        shelfLifeDays: 14,
+        contains: ['meat', 'gluten', 'dairy'],
+        gramsPerPiece: 50,
+      },
+      chorizo: {
+        aliases: 'chorizo sausage, spanish chorizo, mexican chorizo',
+        aisle: 'deli',
+        contains: ['meat', 'dairy'],
+      },
+      salami: {
+        aliases: 'genoa salami',
+        aisle: 'deli',
+        contains: ['meat', 'dairy'],
+        kinds: { soppressata: {} },
+      },
+      pepperoni: { aisle: 'deli', contains: ['meat', 'dairy'] },
+      "'nduja": { aisle: 'deli' },
+      mortadella: { aisle: 'deli', shelfLifeDays: 5, contains: ['meat', 'dairy', 'nuts'] },
+      bologna: {
+        aliases: 'baloney, devon, polony',
+        aisle: 'deli',
+        shelfLifeDays: 7,
+        contains: ['meat', 'dairy', 'gluten'],
+      },
+      'chinese sausage': { aliases: 'lap cheong', contains: ['meat', 'gluten'] },
+      'black pudding': {
+        aliases: 'blood sausage, morcilla',
+        shelfLifeDays: 7,
+        contains: ['meat', 'gluten', 'dairy'],
+      },
+      haggis: { shelfLifeDays: 7, contains: ['meat', 'gluten'] },
+    },
+  },
+  // Coated and formed meat
+  {
+    defaults: {
+      category: 'meat',
+      aisle: 'frozen',
+      unit: 'g',
+      location: 'fridge',
+      shelfLifeDays: 120,
+      picture: 'poultry',
+      contains: ['meat', 'gluten', 'egg', 'dairy'],
+    },
+    foods: {
+      'chicken nugget': {},
+      'breaded chicken': {
+        aliases: 'chicken schnitzel, chicken tender, chicken goujon, fried chicken, chicken kiev',
+      },
+      schnitzel: { aliases: 'pork schnitzel', picture: 'steak' },
+      meatloaf: { picture: 'steak', aisle: 'deli', shelfLifeDays: 4 },
+    },
+  },
+];
