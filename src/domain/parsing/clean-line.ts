@@ -2,6 +2,8 @@ import { normalizeLine, stripBullets, stripMarkdownBold } from './normalize-text
 
 // "1." is a list number unless a digit follows it, as in "1.5 kg".
 const LIST_NUMBER = /^(?:\d{1,3}(?:\.?\)|\.(?=\D))|\(\d{1,3}\)(?= \d)|[a-z]\)(?= ))\s*/;
+// Before a word, an emoji is a part of the name.
+const EMOJI_BEFORE_NUMBER = /^\p{Extended_Pictographic}\ufe0f? ?(?=[\d¼-¾⅐-⅞]\S* \S)/u;
 const QUOTED_CELL = /(^|[,;\t] ?)"((?:[^"]|"")*)"(?=$|[,;\t])/g;
 
 function unquoteCells(line: string): string {
@@ -14,5 +16,5 @@ function unquoteCells(line: string): string {
 /** Removes the list formatting of `text`: bullets, check boxes, numbering, bold and CSV quotes. */
 export function cleanLine(text: string): string {
   const line = normalizeLine(unquoteCells(stripMarkdownBold(normalizeLine(text))));
-  return stripBullets(stripBullets(line).replace(LIST_NUMBER, ''));
+  return stripBullets(stripBullets(line).replace(LIST_NUMBER, '')).replace(EMOJI_BEFORE_NUMBER, '');
 }

@@ -8,12 +8,13 @@ const PREPARATION_WORDS = createWordSet(`beaten blanched bruised chilled chopped
   crumbled crushed cubed de-seeded defrosted deseeded deveined diced divided drained grated halved hulled
   juiced julienned mashed melted minced packed peeled pitted quartered rinsed scrubbed seeded separated
   shaved shelled shredded sifted sliced smashed snipped softened squeezed stemmed thawed torn trimmed warmed
-  washed whisked zested`);
+  washed whisked zested boneless skinless`);
 const ADVERBS = createWordSet(`coarsely finely firmly freshly lightly loosely roughly slightly thickly thinly
   tightly very well`);
 // These also start product names ("Big Mac", "cold brew"), so they are dropped only before a known food.
-const AMBIGUOUS_WORDS = createWordSet(`big boiling bone-in boneless cold heaped heaping huge jumbo
-  level lukewarm overripe ripe room-temperature skin-on skinless tiny warm`);
+const AMBIGUOUS_WORDS = createWordSet(`big boiling cold heaped heaping huge jumbo
+  level lukewarm overripe ripe room-temperature tiny warm`);
+const EXTRA_SIZE = /^extra (?:large|small)$/i;
 const CONJUNCTIONS = createWordSet('and & or then');
 
 function normalizeWord(word: string): string {
@@ -32,7 +33,10 @@ function isDescriptor(word: string): boolean {
 /** Counts the leading descriptors of `words`, including conjunctions: 3 for "peeled and diced carrots". */
 export function countLeadingDescriptors(words: string[]): number {
   const nameIndex = words.findIndex(
-    (word, index) => !isDescriptor(word) && !(index > 0 && CONJUNCTIONS.has(normalizeWord(word))),
+    (word, index) =>
+      !isDescriptor(word) &&
+      !EXTRA_SIZE.test(`${word} ${words[index + 1]}`) &&
+      !(index > 0 && CONJUNCTIONS.has(normalizeWord(word))),
   );
   if (nameIndex === -1) return words.length;
   // In "chopped or whole nuts", the conjunction binds the descriptor to the name.

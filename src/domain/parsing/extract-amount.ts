@@ -1,6 +1,7 @@
+import trimEnd from 'lodash/trimEnd';
 import { findFood } from '@domain/food/find-food';
-import { hasOnlyDescriptors } from './descriptors';
 import { matchAmount, parseAmountText, type TypedAmount } from './match-amount';
+import { matchNumeral } from './match-number';
 import { isUnitText, matchUnit } from './match-unit';
 import { isNote, isQualifier, stripInlineNote } from './notes';
 import { splitClauses, type Clause } from './split-clauses';
@@ -14,14 +15,15 @@ export interface ExtractedAmount {
 const NAME_WITH_LEADING_NUMBER =
   /^(?:00+ |\d\d\/\d\d |[\d.,]+ ?(?:%|percent\b)|(?:5|five|7|seven)[ -]spice\b|(?:7|seven)[ -]?up\b|(?:1000|one thousand) island|half[ -]?(?:and|&|'?n'?)[ -]?half|half[ -]fat|quarter[ -]pounder|\w+[ -](?:minute|grain|year)[ -]\w|(?:[3-5]|three|four|five) (?:cheese (?:pizza|blend|sauce|ravioli|tortellini)|bean (?:salad|chill?i|soup|mix))\b|(?:3|three) musketeers)/i;
 const NAME_WITH_TRAILING_NUMBER =
-  /(?:\b(?:type|tipo|no\.?|nr\.?|number|size|grade|stage|vitamin|omega|heinz)[ -]\d+| 00+| \d\d\/\d\d)$/i;
+  /(?:\b(?:type|tipo|no\.?|nr\.?|number|size|grade|stage|vitamin|omega|heinz)[ -]\d+| 00+| \d\d\/\d\d|half (?:and|&|'?n'?) half)$/i;
 const VAGUE_AMOUNT =
   /^(?:a few|few|some|several|a little(?! gem)(?: bit)?|a bit|a touch|a lot|lots|plenty)(?: of)? /i;
 const CITRUS_PART =
   /^(?:the )?(?:(?:finely |freshly )?(?:grated|squeezed) )?(?:juice|zest|rind)(?: (?:and|&) (?:juice|zest))? (?:of|from) /i;
 const NAME_PREFIX = /^\s*(?:of )?(?:an? |the )?/i;
 const WORD_BOUNDARY = /^(?:$|[\s,;:|(])/;
-const TRAILING_AMOUNT_START = /[ (=]|-(?=\d+ ?[a-z])|[a-z](?=\d|×)/gi;
+const TRAILING_AMOUNT_START = /(?<=[ (=])|(?<=[a-z]-?)(?=[\d×])/gi;
+const MULTIPLIER = /^[x×]/i;
 /** After an unknown name, a number from this value up is a part of the name: "Kronenbourg 1664". */
 const MIN_PRODUCT_NUMBER = 100;
 
@@ -80,25 +82,27 @@ function extractImplicitAmount(line: string): ExtractedAmount | null {
   return { amount: match.value, clauses: splitNameClauses(match.rest) };
 }
 
-function isProductNumber(name: string, { quantity, conversion }: TypedAmount, isJoined: boolean): boolean {
-  return !conversion && !findFood(name) && (isJoined || quantity >= MIN_PRODUCT_NUMBER);
+/** Whether the number at `index` of `text` belongs to the name: "V8", "milk 2%", "half and half". */
+function isNumberInName(text: string, index: number, { quantity, conversion }: TypedAmount): boolean {
+  const name = text.slice(0, index);
+  const amountText = text.slice(index);
+  if (NAME_WITH_LEADING_NUMBER.test(amountText)) return true;
+  if (conversion || MULTIPLIER.test(amountText)) return false;
+  if (NAME_WITH_TRAILING_NUMBER.test(text)) return true;
+  const isSeparateNumeral = name.endsWith(' ') && matchNumeral(amountText) !== null;
+  return !findFood(name) && (!isSeparateNumeral || quantity >= MIN_PRODUCT_NUMBER);
 }
 
 /** Reads an amount that follows the name in the same clause: "milk 1,5 l", "eggs x6". */
 function extractTrailingAmount(line: string): ExtractedAmount | null {
   const [firstClause, ...otherClauses] = splitClauses(line);
-  if (!firstClause || NAME_WITH_TRAILING_NUMBER.test(firstClause.text)) return null;
-  for (const { 0: boundary, index } of firstClause.text.matchAll(TRAILING_AMOUNT_START)) {
-    const match = matchAmount(firstClause.text.slice(index + 1));
-    if (!match) continue;
-    const isJoined = /[a-z]/i.test(boundary);
-    const name = firstClause.text.slice(0, isJoined ? index + 1 : index);
+  const text = firstClause?.text ?? '';
+  for (const { index } of text.matchAll(TRAILING_AMOUNT_START)) {
+    const match = matchAmount(text.slice(index));
+    if (!match || isNumberInName(text, index, match.value)) continue;
+    const name = trimEnd(text.slice(0, index), ' (=');
     const rest = match.rest.replace(/^[).]/, '');
-    const isClauseEnd = rest.trim() === '' || isNote(rest.trim()) || isQualifier(rest.trim(), name);
-    const isAmountEnd =
-      WORD_BOUNDARY.test(rest) && !NAME_WITH_LEADING_NUMBER.test(firstClause.text.slice(index + 1));
-    const isNamePart = /(?:and|&|n'?)$/i.test(name) && /half/i.test(name);
-    if (isClauseEnd && isAmountEnd && !isNamePart && !isProductNumber(name, match.value, boundary !== ' ')) {
+    if (WORD_BOUNDARY.test(rest) && (isNote(rest) || isQualifier(rest.trim(), name))) {
       return {
         amount: match.value,
         clauses: [...splitClauses(name), ...splitClauses(rest), ...otherClauses],
@@ -113,8 +117,7 @@ function extractClauseAmount(line: string): ExtractedAmount | null {
   const clauses = splitClauses(line);
   for (const clause of clauses.slice(1)) {
     const match = NAME_WITH_LEADING_NUMBER.test(`${clause.text} `) ? null : matchAmount(clause.text);
-    const rest = match?.rest.trim() ?? '';
-    if (match && (rest === '' || hasOnlyDescriptors(rest) || isNote(rest))) {
+    if (match && isNote(match.rest)) {
       return { amount: match.value, clauses: clauses.filter((other) => other !== clause) };
     }
   }

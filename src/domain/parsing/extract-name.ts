@@ -1,4 +1,4 @@
-import trim from 'lodash/trim';
+import trimEnd from 'lodash/trimEnd';
 import { findFood } from '@domain/food/find-food';
 import { singularizeName } from '@domain/food/inflect-name';
 import { countLeadingDescriptors, hasOnlyDescriptors, isUnambiguousDescriptor } from './descriptors';
@@ -12,7 +12,7 @@ const PREPARED_PRODUCT =
 const MEASURED_PRODUCT =
   /^(?:(?:chopped|diced|crushed|peeled) (?:plum )?tomatoes|crushed pineapple|mashed potato)/i;
 const ACRONYM_IN_MIXED_CASE = /[A-Z]{2}.*[a-z]|[a-z].*[A-Z]{2}/;
-const EDGE_PUNCTUATION = ' .,;:*-–—';
+const TRAILING_PUNCTUATION = ' .,;:*-–—';
 
 function isProductName(text: string, isCounted: boolean): boolean {
   return PREPARED_PRODUCT.test(text) || (!isCounted && MEASURED_PRODUCT.test(text));
@@ -52,7 +52,7 @@ export function extractName(clauses: Clause[], isCounted: boolean): string {
   const nameIndex = clauses.findIndex(({ text, isBracketed }) => !isBracketed && !hasOnlyDescriptors(text));
   const [nameClause, ...otherClauses] = clauses.slice(Math.max(nameIndex, 0));
   if (!nameClause) return '';
-  const nameText = stripInlineNote(trim(nameClause.text, EDGE_PUNCTUATION));
+  const nameText = stripInlineNote(trimEnd(nameClause.text, TRAILING_PUNCTUATION));
   const leadingClauses = clauses.slice(0, Math.max(nameIndex, 0));
   const fullName = [...leadingClauses, ...otherClauses].reduce(
     applyClause,

@@ -24,7 +24,7 @@ const MULTIPACK = /^(\d+(?=-)|[6-9]|\d\d|four(?=-)|six|twelve)[ -]?(?:pack|pk)\b
 const MULTIPLIER = /^ ?(?:[×*]|x(?![a-z])) ?/i;
 // The text between a number and its unit: "half of a cup", "14-ounce".
 const UNIT_PREFIX = /^(?: of)?(?: an?(?= ))?[\s-]?/i;
-const DOT_GROUPED_NUMERAL = /^[1-9]\d?\.\d\d0(?!\d)/;
+const AMBIGUOUS_NUMERAL = /^([1-9]\d?)[.,](\d{3})(?![\d.,])/;
 const ADDITION_PREFIX = /^(?:,? plus | and | ?\+ ?| ?)(?=[\d¼-¾⅐-⅞])/i;
 const EQUIVALENT_PREFIX = /^ ?\/ ?/;
 const PARENTHESIZED_SIZE = /^ ?\([^()]*\d[^()]*\)/;
@@ -35,17 +35,24 @@ function matchCount(text: string): PrefixMatch<number> | null {
   return matchAfterPrefix(text, ARTICLE, matchNumber) ?? matchRange(text, matchNumber);
 }
 
+/**
+ * Resolves a separator before three digits by the unit: "1.500 g" is 1500 g, and "1,500 kg" is 1.5 kg.
+ * Returns null when `text` does not start with such a numeral.
+ */
+function resolveSeparator(text: string, conversion: UnitConversion): number | null {
+  const [, leadingDigits, trailingDigits] = AMBIGUOUS_NUMERAL.exec(text) ?? [];
+  if (!leadingDigits || !isMassOrVolume(conversion)) return null;
+  const separator = conversion.id === 'gram' || conversion.id === 'milliliter' ? '' : '.';
+  return Number(`${leadingDigits}${separator}${trailingDigits}`);
+}
+
 /** Matches a number and its unit. */
 function matchMeasure(text: string): PrefixMatch<Measure> | null {
   const count = matchCount(text);
   const unit = count && matchUnit(count.rest.replace(UNIT_PREFIX, ''));
   if (!count || !unit) return null;
-  // "1.500 g" is 1500 g, whereas "1.500 kg" is 1.5 kg.
-  const isDotGrouped = DOT_GROUPED_NUMERAL.test(text) && ['gram', 'milliliter'].includes(unit.value.id);
-  const { value, rest } = applyHalfSuffix({
-    value: count.value * (isDotGrouped ? 1000 : 1),
-    rest: unit.rest,
-  });
+  const number = resolveSeparator(text, unit.value) ?? count.value;
+  const { value, rest } = applyHalfSuffix({ value: number, rest: unit.rest });
   return { value: { quantity: value * unit.value.factor, conversion: unit.value }, rest };
 }
 

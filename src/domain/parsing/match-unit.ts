@@ -72,8 +72,8 @@ const UNIT_MODIFIERS =
   /^(?:(?:heaped|heaping|level|rounded|scant|generous|good|full|packed|large|big|medium|small|little|thin|thick|whole|fresh|fat|us|metric|thumb)(?:[ -]sized?)? )+/i;
 // Two words are tried first, for "fl. oz" and "fluid ounces".
 const UNIT_PATTERNS = [
-  /^([a-z]+\.?[ -]?[a-z]+)(?:\(s\))?\.?(?=$|[\s,;:|/+()\d])/i,
-  /^([a-zℓ]+|["”])(?:\(s\))?\.?(?=$|[\s,;:|/+()\d])/i,
+  /^([a-z]+\.?[ -]?[a-z]+)(?:\(s\))?\.?(?=$|[\s,;:|/+()]|[-–]?\d)/i,
+  /^([a-zℓ]+|["”])(?:\(s\))?\.?(?=$|[\s,;:|/+()]|[-–]?\d)/i,
 ];
 const NAME_WITH_UNIT_WORD =
   /^(?:bottle gourd|cube steak|cup noodle|cup a soup|pot noodle|pot roast|pot sticker|pound cake|pack cho[iy]|tin foil|t bone|rib eye|rib roast|strip steak|strip loin|drop scone|head cheese)/i;

@@ -1,7 +1,7 @@
 import { countCharacters } from '@domain/validation/field-schemas';
 import { LIMITS } from '@domain/validation/limits';
 
-const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+export const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 // Control, zero-width and bidirectional formatting characters. The joiners U+200C and U+200D are
 // excluded, because emoji sequences and Persian spelling depend on them.
 const INVISIBLE_CHARACTER = /[^\P{Cc}\s]|[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/gu;

@@ -19,7 +19,7 @@ const INLINE_NOTE_START =
   /^(?:(?:or )?(?:more |less )?to (?:taste|serve|garnish|finish|decorate|season|drizzle|dust|cover|coat|fry)|for (?:the |\w+ing\b|garnish|decoration)|as (?:needed|required|desired|per taste)|if (?:needed|necessary|required)|plus (?:more|extra|a little)|(?:at )?room temp|such as |cut (?:in|into|up)\b|broken into |of (?:your )?choice)/i;
 // Words that select another product, although the catalog may not list the combination.
 const QUALIFIER =
-  /^(?:fresh|canned|tinned|cooked|dried|frozen|ground|pickled|roasted|smoked|salted|unsalted|sweetened|unsweetened|vegan|vegetarian|plant-based|decaf|(?:semi-)?skimmed|(?:low|full|reduced|half)[ -](?:fat|sodium)|\w+[ -]free)$/i;
+  /^(?:fresh|canned|tinned|cooked|dried|frozen|ground|pickled|roasted|smoked|salted|unsalted|sweetened|unsweetened|vegan|vegetarian|plant-based|decaf|(?:semi-)?skimmed|(?:low|full|reduced|half)[ -](?:fat|sodium)|\w+[ -]free|[\d.,]+ ?%(?: lean| fat| cocoa)?)$/i;
 
 /** Returns `text` unchanged when it has no marker such as "optional" or "if you like". */
 export function stripOptionalMarker(text: string): string {

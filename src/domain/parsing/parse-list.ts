@@ -2,12 +2,12 @@ import { createFailure, createSuccess, type Result } from '@core/result';
 import { findFood } from '@domain/food/find-food';
 import { LIMITS } from '@domain/validation/limits';
 import { cleanLine } from './clean-line';
+import { flattenTables } from './flatten-tables';
 import { getHeadingText, isListHeading, isMarkedHeading } from './headings';
 import { isTextTooLong, splitLines } from './normalize-text';
 import { isNote } from './notes';
 import { parseLine, type LineProblem, type ParsedLine } from './parse-line';
 import { isMetadataLine } from './recipe-metadata';
-import { splitClauses } from './split-clauses';
 import { splitItems } from './split-items';
 
 export interface ParsedEntry {
@@ -18,19 +18,11 @@ export interface ParsedEntry {
 
 export type ListProblem = 'text-too-long' | 'too-many-lines';
 
-const COLUMN_NAME =
-  /^(?:items?|names?|(?:item|product) name|foods?|products?|ingredients?|description|qty\.?|quantity|amount|units?|measure|notes?|location|category|price)$/i;
 // Words that can name a food, but that name a group of foods when they are formatted as a heading.
 const GROUP_NAME =
   /^(?:base|batter|cake|crust|dough|dressing|drinks|filling|frosting|fruits?|garnish|glaze|herbs|icing|marinade|meats?|salad|sauce|snacks|spices|toppings?|veg|vegetables|veggies)$/i;
 const LABELED_LINE = /^([^:]{1,50}):\s(.+)$/;
 const OPTIONAL_WORD = /\boptional\b/i;
-
-function isHeaderRow(line: string): boolean {
-  const cells = splitClauses(line).map(({ text }) => text);
-  const columnNameCount = cells.filter((cell) => COLUMN_NAME.test(cell)).length;
-  return columnNameCount >= 2 && !/\d/.test(line);
-}
 
 /** Whether `text` has an amount or names a known food. */
 export function isItemText(text: string): boolean {
@@ -66,7 +58,7 @@ function parseEntry(text: string, isOptional: boolean): ParsedEntry {
 export function extractEntries(lines: string[]): Result<ParsedEntry[], 'too-many-lines'> {
   const nonBlankLines = lines.filter((line) => line !== '');
   if (nonBlankLines.length > LIMITS.pastedLineCount) return createFailure('too-many-lines');
-  const listLines = nonBlankLines.filter((line) => !isMetadataLine(line) && !isHeaderRow(cleanLine(line)));
+  const listLines = nonBlankLines.filter((line) => !isMetadataLine(line));
   const entries: ParsedEntry[] = [];
   let sectionHeading = '';
   for (const [index, line] of listLines.entries()) {
@@ -85,5 +77,6 @@ export function extractEntries(lines: string[]): Result<ParsedEntry[], 'too-many
 
 /** Parses a typed or pasted list into one entry for each item. Headings and blank lines give no entry. */
 export function parseList(text: string): Result<ParsedEntry[], ListProblem> {
-  return isTextTooLong(text) ? createFailure('text-too-long') : extractEntries(splitLines(text));
+  if (isTextTooLong(text)) return createFailure('text-too-long');
+  return extractEntries(splitLines(flattenTables(text)));
 }

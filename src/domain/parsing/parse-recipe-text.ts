@@ -1,7 +1,9 @@
 import dropWhile from 'lodash/dropWhile';
+import findLast from 'lodash/findLast';
 import { createFailure, createSuccess, type Result } from '@core/result';
 import { titleSchema } from '@domain/validation/field-schemas';
 import { cleanLine } from './clean-line';
+import { flattenTables } from './flatten-tables';
 import { getHeadingText, isIngredientsHeading, isListHeading, isMethodHeading } from './headings';
 import { isTextTooLong, splitLines, stripBullets } from './normalize-text';
 import { extractEntries, isItemText, type ListProblem, type ParsedEntry } from './parse-list';
@@ -17,18 +19,27 @@ export interface ParsedRecipeText {
   steps: string[];
 }
 
-type SectionName = 'introduction' | 'ingredients' | 'method';
+type SectionName = 'introduction' | 'ingredients' | 'method' | 'nutrition';
 type Sections = Record<SectionName, string[]>;
 
 const INSTRUCTION_START =
-  /^(?:step ?\d|(?:add|arrange|bake|beat|blend|boil|bring|chop|combine|cook|cut|dice|drain|first|fry|grease|heat|in a|let|meanwhile|melt|mash|mix|peel|place|pour|preheat|put|rinse|saut[eé]|season|serve|sift|simmer|soak|start|stir|toss|wash|whisk),? (?!fry\b))/i;
+  /^(?:step ?\d|(?!for )[a-z]+ the |(?:add|arrange|bake|beat|blend|boil|bring|chop|combine|cook|cut|dice|drain|first|fry|grease|heat|in a|let|meanwhile|melt|mash|mix|peel|place|pour|preheat|put|rinse|saut[eé]|season|serve|sift|simmer|soak|start|stir|toss|wash|whisk),? (?!fry\b))/i;
 const SENTENCE = /^\S+(?: \S+){3,}[.!]$/;
+const FIRST_LIST_NUMBER = /^1[.)]\s/;
+const NUTRITION_HEADING = /^nutrition(?:al)?(?: facts| info(?:rmation)?| per serving)?$/i;
 const TITLE_LABEL = /^(?:title|recipe): /i;
 const SERVINGS_SUFFIX = /(?: \(|, | [-–—] )(?:serves|makes|feeds|for) \d.*$/i;
 
 function isInstructionLine(line: string): boolean {
   const text = cleanLine(line);
   return INSTRUCTION_START.test(text) || (SENTENCE.test(text) && !isItemText(line));
+}
+
+/** A numbered list that begins below `ingredientLines` is the method, whatever its wording. */
+function isFirstStep(line: string, ingredientLines: string[]): boolean {
+  if (line === '' || isMetadataLine(line)) return false;
+  const precedingLine = findLast(ingredientLines, (ingredientLine) => ingredientLine !== '') ?? '';
+  return isInstructionLine(line) || (FIRST_LIST_NUMBER.test(line) && isItemText(precedingLine));
 }
 
 /** A food name in the first line is the title only when it is set apart: "Hummus", then a blank line. */
@@ -47,7 +58,7 @@ function findTitle(firstLine: string, secondLine: string, hasIngredientsHeading:
 function splitSections(lines: string[]): Sections {
   const hasIngredientsHeading = lines.some(isIngredientsHeading);
   const hasMethodHeading = lines.some(isMethodHeading);
-  const sections: Sections = { introduction: [], ingredients: [], method: [] };
+  const sections: Sections = { introduction: [], ingredients: [], method: [], nutrition: [] };
   let sectionName: SectionName = hasIngredientsHeading ? 'introduction' : 'ingredients';
   for (const line of lines) {
     if (isIngredientsHeading(line)) {
@@ -56,8 +67,9 @@ function splitSections(lines: string[]): Sections {
     }
     const startsMethod: boolean = hasMethodHeading
       ? isMethodHeading(line)
-      : sectionName === 'ingredients' && !isMetadataLine(line) && isInstructionLine(line);
+      : sectionName === 'ingredients' && isFirstStep(line, sections.ingredients);
     if (startsMethod) sectionName = 'method';
+    if (NUTRITION_HEADING.test(getHeadingText(line))) sectionName = 'nutrition';
     sections[sectionName].push(line);
   }
   return sections;
@@ -73,7 +85,8 @@ function splitInlineHeading(line: string): string[] {
 /** Splits a whole pasted recipe into the fields of the recipe form. */
 export function parseRecipeText(text: string): Result<ParsedRecipeText, ListProblem> {
   if (isTextTooLong(text)) return createFailure('text-too-long');
-  const lines = dropWhile(splitLines(text), (line) => line === '').flatMap(splitInlineHeading);
+  const allLines = splitLines(flattenTables(text));
+  const lines = dropWhile(allLines, (line) => line === '').flatMap(splitInlineHeading);
   const [firstLine = '', secondLine = ''] = lines;
   const title = findTitle(firstLine, secondLine, lines.some(isIngredientsHeading));
   const sections = splitSections(title === null ? lines : lines.slice(1));

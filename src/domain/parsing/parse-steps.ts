@@ -9,6 +9,7 @@ const STEP_NUMBER =
   /^(?:#+ )?(?:step ?(?:\d+|one|two|three|four|five|six|seven|eight|nine|ten)\b(?: of \d+)? ?[.:)–—-]?|\(?\d{1,2}(?:\.?\)|[.:](?!\d)| [-–—] (?!\d)|\t|$)|[①-⑳]|\d\ufe0f?\u20e3)\s*/i;
 const BARE_STEP_NUMBER = /^\d{1,2} (?=[A-Z][a-z])/;
 const INLINE_STEP_BOUNDARY = /(?<=[.!]) (?=(?:Step \d{1,2}[.:]?|\d{1,2}[.)]) [A-Z])/;
+const NOTES_HEADING = /^(?:recipe )?(?:notes?|tips?)$/i;
 const SENTENCE_END = /[.!?…。]["'’”)]?$/;
 const SENTENCE_BOUNDARY = /(?<=[.!?]) (?=[A-Z])/;
 const LOWERCASE_START = /^\p{Ll}/u;
@@ -44,7 +45,7 @@ function groupLines(lines: string[]): string[] {
     const currentStep = steps.at(-1) ?? '';
     if (line === '') {
       isParagraphOpen = false;
-    } else if (!hasMarker && isMarkedHeading(line)) {
+    } else if (!hasMarker && (isMarkedHeading(line) || NOTES_HEADING.test(line))) {
       subheading += `${getHeadingText(line)}: `;
       isParagraphOpen = false;
     } else if (!hasMarker && isParagraphOpen && (isInsideMarkedStep || isWrappedLine(text, currentStep))) {

@@ -9,11 +9,13 @@ import { joinClauses, splitClauses, type Clause } from './split-clauses';
 
 const ITEM_DELIMITER = /^(?:[,;\t|，、،]| [•·] )/;
 const LEADING_CONJUNCTION = /^(?:and|&) /i;
-// Not the "and" of a mixed number ("1 and 1/2", "two and a half") or of "half and half".
-const CONJUNCTION =
-  /( (?:and|&|\+) (?!(?:a |one )?half\b(?! an? ))(?!(?<=\d (?:and|&) )(?:\d\/\d|[¼-¾⅐-⅞])))/i;
+// Not the "and" of a mixed number: "1 and 1/2", "two and a half".
+const CONJUNCTION = / (?:and|&|\+) (?!(?:a|one) half\b)(?!(?<=\d (?:and|&) )(?:\d\/\d|[¼-¾⅐-⅞]))/;
+// Dictation puts nothing but a space between two items: "2 eggs 3 lemons".
+const SPACE_BEFORE_NUMBER = /(?<=[a-z]{2})(?<!and) (?=\d)/;
+const ITEM_BOUNDARY = new RegExp(`(${CONJUNCTION.source}|${SPACE_BEFORE_NUMBER.source})`, 'i');
 const DISH_NAME =
-  /\b(?:mac(?:aroni)? (?:and|&) cheese|fish (?:and|&) chips|pork (?:and|&) beans|cookies (?:and|&) cream|(?:salt (?:and|&) (?:vinegar|pepper)|cheese (?:and|&) onion|sour cream (?:and|&) (?:onion|chive)) (?:crisps|chips))/i;
+  /\b(?:mac(?:aroni)? (?:and|&) cheese|fish (?:and|&) chips|pork (?:and|&) beans|cookies? (?:and|&) cream|(?:salt (?:and|&) (?:vinegar|pepper)|cheese (?:and|&) onion|sour cream (?:and|&) (?:onion|chive)) (?:crisps|chips))/i;
 
 /** Whether `text` has only an amount and descriptors so far, as in "2 large" or "1 lb boneless". */
 function lacksName(text: string): boolean {
@@ -33,9 +35,11 @@ function startsNewItem(clause: Clause, nameText: string): boolean {
 }
 
 function splitAtDelimiters(line: string): string[] {
+  const clauses = splitClauses(line);
+  if (clauses.some(({ text }) => text.length > MAX_ITEM_LENGTH)) return [line];
   const items: Clause[][] = [[]];
   let nameText: string | null = null;
-  for (const clause of splitClauses(line)) {
+  for (const clause of clauses) {
     if (nameText !== null && startsNewItem(clause, nameText)) {
       items.push([]);
       nameText = null;
@@ -44,32 +48,34 @@ function splitAtDelimiters(line: string): string[] {
     if (nameText === null && !clause.isBracketed && !lacksName(clause.text)) nameText = clause.text;
   }
   if (items.length === 1) return [line];
-  return items.map((clauses) => joinClauses(clauses).replace(LEADING_CONJUNCTION, ''));
+  return items.map((item) => joinClauses(item).replace(LEADING_CONJUNCTION, ''));
 }
 
-function areSeparateItems(leftText: string, conjunction: string, rightText: string): boolean {
+function areSeparateItems(leftText: string, separator: string, rightText: string): boolean {
   const left = parseLine(leftText);
   const right = parseLine(rightText);
   const isInsideBrackets = leftText.lastIndexOf('(') > leftText.lastIndexOf(')');
   if (!left.ok || !right.ok || isInsideBrackets || parseAmountText(rightText)) return false;
   const hasTwoAmounts = left.value.quantity !== null && right.value.quantity !== null;
+  const hasTwoFoods = Boolean(findFood(left.value.name) && findFood(right.value.name));
+  if (separator === ' ') return hasTwoAmounts && hasTwoFoods;
   if (hasTwoAmounts || matchAmount(rightText)) return !isNote(right.value.name);
-  if (DISH_NAME.test(leftText + conjunction + rightText)) return false;
-  return Boolean(findFood(left.value.name) && findFood(right.value.name));
+  const combinedName = left.value.name + separator + rightText;
+  return hasTwoFoods && !DISH_NAME.test(combinedName) && !findFood(combinedName);
 }
 
 function splitAtConjunctions(text: string): string[] {
   if (text.length > MAX_ITEM_LENGTH) return [text];
-  // The capture group makes split alternate between a conjunction and the text after it.
-  const [firstPart = '', ...otherParts] = text.split(CONJUNCTION);
+  // The capture group makes split alternate between a separator and the text after it.
+  const [firstPart = '', ...otherParts] = text.split(ITEM_BOUNDARY);
   const items: string[] = [];
   let currentItem = firstPart;
-  for (const [conjunction = '', part = ''] of chunk(otherParts, 2)) {
-    if (areSeparateItems(currentItem, conjunction, part)) {
+  for (const [separator = '', part = ''] of chunk(otherParts, 2)) {
+    if (areSeparateItems(currentItem, separator, part)) {
       items.push(currentItem);
       currentItem = part;
     } else {
-      currentItem += conjunction + part;
+      currentItem += separator + part;
     }
   }
   return [...items, currentItem];
