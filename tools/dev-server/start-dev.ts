@@ -1,0 +1,59 @@
+import { spawn } from 'node:child_process';
+import { parseArgs } from 'node:util';
+import { createDemoKitchen } from '../../dev/demo-kitchen/demo-kitchen';
+import { LOOPBACK_HOST } from '../../dev/emulator-settings';
+import { seedRows } from '../../test/support/household-rows';
+import { createTestUser } from '../../test/support/test-user';
+import { ensureModels } from '../models/ensure-models';
+import { runCommand } from '../run-command';
+import { assertEmulatorsCanStart, runWithEmulators } from './emulators';
+import { assertPortsFree } from './prerequisites';
+import { createServerProcess, type ServerProcess } from './server-process';
+
+const METRO_PORT = 8081;
+const ALL_INTERFACES_HOST = '0.0.0.0';
+const DATA_DIRECTORY = '.cache/emulator-data';
+const DEMO_USER_NAME = 'demo';
+
+const FLAG_DEFINITIONS = {
+  lan: { type: 'boolean' },
+  demo: { type: 'boolean' },
+  'sample-camera': { type: 'boolean' },
+} as const;
+
+type Flags = Partial<Record<keyof typeof FLAG_DEFINITIONS, boolean>>;
+
+async function seedDemoAccount(): Promise<void> {
+  const { uid } = await createTestUser(DEMO_USER_NAME);
+  await seedRows(uid, createDemoKitchen());
+  console.log('The sign-in button opens the demo kitchen. If you are already signed in, sign out first.');
+}
+
+function startMetro(flags: Flags): ServerProcess {
+  const args = ['start', 'dev', flags.lan ? '--lan' : '--localhost', '--port', String(METRO_PORT)];
+  const env = {
+    ...process.env,
+    ...(flags.demo && { EXPO_PUBLIC_DEV_USER: DEMO_USER_NAME }),
+    ...(flags['sample-camera'] && { EXPO_PUBLIC_DEV_CAMERA: 'sample' }),
+  };
+  return createServerProcess(spawn('expo', args, { env, stdio: 'inherit' }));
+}
+
+runCommand(async () => {
+  const { values: flags } = parseArgs({ options: FLAG_DEFINITIONS });
+  const host = flags.lan ? ALL_INTERFACES_HOST : LOOPBACK_HOST;
+  await assertEmulatorsCanStart(host);
+  await assertPortsFree(host, { metro: METRO_PORT });
+  await ensureModels();
+
+  await runWithEmulators({ host, dataDirectory: DATA_DIRECTORY }, async (shutdownRequest) => {
+    if (flags.demo) await seedDemoAccount();
+    if (flags.lan) console.warn('Anyone on this network can now read and change the data in the emulators.');
+
+    const metro = startMetro(flags);
+    // In a terminal, Expo reads Ctrl-C as a key press and exits, so no signal reaches this process.
+    await Promise.race([shutdownRequest, metro.exitCode]);
+    await metro.stop();
+    process.exitCode = (await metro.exitCode) ?? 0;
+  });
+});
