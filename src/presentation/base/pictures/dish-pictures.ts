@@ -1,0 +1,32 @@
+import type { PictureId } from '@domain/food/picture';
+import type { DishFamily } from '@domain/recipe/dish-family';
+
+export const DISH_PICTURES: Record<DishFamily, PictureId> = {
+  bake: 'shallow-pan',
+  bowl: 'salad',
+  burger: 'burger',
+  curry: 'curry',
+  dessert: 'cake',
+  dumplings: 'dumpling',
+  eggs: 'frying-pan',
+  grill: 'steak',
+  noodles: 'noodles',
+  pancakes: 'pancakes',
+  pasta: 'spaghetti',
+  pie: 'pie',
+  pizza: 'pizza',
+  porridge: 'bowl',
+  potato: 'potato',
+  rice: 'rice',
+  roast: 'poultry',
+  salad: 'salad',
+  sandwich: 'sandwich',
+  seafood: 'fish',
+  smoothie: 'soda',
+  soup: 'stew',
+  stew: 'stew',
+  'stir-fry': 'takeout-box',
+  taco: 'taco',
+  toast: 'bread',
+  wrap: 'burrito',
+};
