@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '@core/unsubscribe';
 import type { CollectionName } from '@domain/household/collections';
+import type { SyncProblem } from '@domain/household/household-repository';
 import type { Replica } from './replica/replica';
 import { RetryTimer } from './retry-timer';
 import { COLLECTION_NAMES } from './row-version';
@@ -14,6 +15,7 @@ export class ChangeReceiver {
   constructor(
     private readonly replica: Replica,
     private readonly remote: RemoteStore,
+    private readonly reportProblem: (problem: SyncProblem) => void,
     /** Receives true while every collection has caught up with the server. */
     private readonly onStatus: (isCurrent: boolean) => void,
   ) {}
@@ -50,6 +52,8 @@ export class ChangeReceiver {
 
   private handleUpdate(collection: CollectionName, update: CollectionUpdate): void {
     this.replica.applyCollectionUpdate(collection, update);
+    const hasUnreadableRow = update.rows.some(({ row, deleted }) => row === null && !deleted);
+    if (hasUnreadableRow) this.reportProblem({ type: 'corrupt-row', collection });
     if (update.isCurrent) this.currentCollections.add(collection);
     else this.currentCollections.delete(collection);
     const isCurrent = this.currentCollections.size === COLLECTION_NAMES.length;

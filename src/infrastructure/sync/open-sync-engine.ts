@@ -1,6 +1,6 @@
 import noop from 'lodash/noop';
 import once from 'lodash/once';
-import { createFailure, createSuccess } from '@core/result';
+import { createSuccess } from '@core/result';
 import type { Unsubscribe } from '@core/unsubscribe';
 import type { Connectivity } from '@domain/device/connectivity';
 import type { HouseholdRepository } from '@domain/household/household-repository';
@@ -49,7 +49,9 @@ export async function openSyncEngine(options: SyncEngineOptions): Promise<Househ
   const replica = new Replica(store, await loadStoredData(storage, format, reportProblem));
   const clock = new ServerClock(replica, remote, getDeviceTime);
   const sender = new OutboxSender(replica, remote, clock, reportProblem);
-  const receiver = new ChangeReceiver(replica, remote, (isCurrent) => sender.setEnabled(isCurrent));
+  const receiver = new ChangeReceiver(replica, remote, reportProblem, (isCurrent) =>
+    sender.setEnabled(isCurrent),
+  );
 
   const unsubscribeFromStorage = observeExternalWrites((key, value) => {
     const entry = format.isEntryKey(key) ? format.decodeEntry(key, value) : null;
@@ -84,13 +86,10 @@ export async function openSyncEngine(options: SyncEngineOptions): Promise<Househ
     commitChanges: async (changes) => {
       const writes = prepareWrites(changes, replica, clock.getCurrentTime());
       if (!writes.ok) return writes;
-      try {
-        if (writes.value.length > 0) await replica.commitRecord({ id: createId(), writes: writes.value });
-      } catch {
-        return createFailure({ type: 'storage-failed' });
-      }
+      if (writes.value.length === 0) return createSuccess(undefined);
+      const result = await replica.commitRecord({ id: createId(), writes: writes.value });
       void sender.sendQueuedWrites();
-      return createSuccess(undefined);
+      return result;
     },
     flushOutbox: (timeoutMs) => {
       receiver.skipBackoff();

@@ -2,8 +2,9 @@ import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import type { Result } from '@core/result';
 import type { CollectionName } from '@domain/household/collections';
-import type { HouseholdSnapshot } from '@domain/household/household-repository';
+import type { CommitFailure, HouseholdSnapshot } from '@domain/household/household-repository';
 import { PROFILE_ID } from '@domain/profile/profile';
 import {
   COLLECTION_NAMES,
@@ -66,20 +67,18 @@ export class Replica {
     return this.outbox.getWrite(write) === write;
   }
 
-  /** Shows the record's writes at once. Rolls them back and rejects if the record cannot be stored. */
-  async commitRecord(record: JournalRecord): Promise<void> {
+  /** Shows the record's writes at once, and rolls them back if the record cannot be stored. */
+  async commitRecord(record: JournalRecord): Promise<Result<void, CommitFailure>> {
     for (const write of record.writes) this.stagedWrites.set(getRowKey(write), write);
-    try {
-      this.publishRows(record.writes);
-      await this.store.appendRecord(record);
-      this.outbox.addRecord(record);
-    } finally {
-      for (const write of record.writes) {
-        if (this.stagedWrites.get(getRowKey(write)) === write) this.stagedWrites.delete(getRowKey(write));
-      }
-      this.publishRows(record.writes);
-      this.saveJournal();
+    this.publishRows(record.writes);
+    const result = await this.store.appendRecord(record);
+    if (result.ok) this.outbox.addRecord(record);
+    for (const write of record.writes) {
+      if (this.stagedWrites.get(getRowKey(write)) === write) this.stagedWrites.delete(getRowKey(write));
     }
+    this.publishRows(record.writes);
+    this.saveJournal();
+    return result;
   }
 
   /** Resolves once the journal has been updated. */
@@ -103,21 +102,21 @@ export class Replica {
 
   mergeServerRows(incomingRows: ServerRow[]): void {
     const serverRows = incomingRows.map((row) => this.serverCopy.mergeRow(row));
+    for (const serverRow of serverRows) this.settleWrite(serverRow);
     const collections = uniq(serverRows.filter((row) => row.deleted).map((row) => row.collection));
     const evictedRows = collections.flatMap((collection) => this.serverCopy.evictTombstones(collection));
-    // An evicted tombstone is no longer in the server copy, but it still settles the writes before it.
-    for (const tombstone of evictedRows) this.settleWrite(tombstone);
+    if (serverRows.length > 0) {
+      const records = this.outbox.takeChangedRecords();
+      this.store.saveCheckpoint({ serverRows, evictedRows, records, state: this.state });
+    }
     this.publishRows([...serverRows, ...evictedRows]);
-    if (serverRows.length === 0) return;
-    const records = this.outbox.takeChangedRecords();
-    this.store.saveCheckpoint({ serverRows, evictedRows, records, state: this.state });
   }
 
   updateState(changes: Partial<SyncState>): void {
     const state = { ...this.state, ...changes };
     if (isEqual(state, this.state)) return;
     this.state = state;
-    this.store.saveCheckpoint({ serverRows: [], evictedRows: [], records: [], state });
+    this.store.saveCheckpoint({ state });
     this.publishRows([]);
   }
 
@@ -156,7 +155,7 @@ export class Replica {
   private saveJournal(): void {
     const records = this.outbox.takeChangedRecords();
     if (records.length === 0) return;
-    this.store.saveCheckpoint({ serverRows: [], evictedRows: [], records, state: this.state });
+    this.store.saveCheckpoint({ records, state: this.state });
   }
 
   private buildSnapshot(): HouseholdSnapshot {

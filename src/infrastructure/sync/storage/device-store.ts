@@ -1,6 +1,7 @@
 import chunk from 'lodash/chunk';
 import noop from 'lodash/noop';
 import partition from 'lodash/partition';
+import { createFailure, createSuccess, type Result } from '@core/result';
 import type { KeyValueStore } from '@domain/device/key-value-store';
 import type { RowReference, ServerRow } from '../row-version';
 import type { DeviceStorage } from '../sync-ports';
@@ -9,10 +10,10 @@ import type { JournalRecord, StorageFormat, SyncState } from './storage-format';
 const WRITE_BATCH_SIZE = 250;
 
 interface Checkpoint {
-  serverRows: readonly ServerRow[];
-  evictedRows: readonly RowReference[];
+  serverRows?: readonly ServerRow[];
+  evictedRows?: readonly RowReference[];
   /** A record without writes is removed. */
-  records: readonly JournalRecord[];
+  records?: readonly JournalRecord[];
   state: SyncState;
 }
 
@@ -57,13 +58,18 @@ export class DeviceStore {
   ) {}
 
   /** A record is a single key, so it is stored whole or not at all. */
-  async appendRecord(record: JournalRecord): Promise<void> {
-    if (this.isClosed) throw new Error(`Journal record ${record.id} was appended after the store closed.`);
-    await this.enqueueOperation(() => this.storage.multiSet([this.format.encodeJournalRecord(record)]));
+  async appendRecord(record: JournalRecord): Promise<Result<void, { type: 'storage-failed' }>> {
+    if (this.isClosed) return createFailure({ type: 'storage-failed' });
+    try {
+      await this.enqueueOperation(() => this.storage.multiSet([this.format.encodeJournalRecord(record)]));
+      return createSuccess(undefined);
+    } catch {
+      return createFailure({ type: 'storage-failed' });
+    }
   }
 
   /** Saves in the background. Whatever fails is saved again with the next checkpoint. */
-  saveCheckpoint({ serverRows, evictedRows, records, state }: Checkpoint): void {
+  saveCheckpoint({ serverRows = [], evictedRows = [], records = [], state }: Checkpoint): void {
     if (this.isClosed) return;
     for (const serverRow of serverRows) this.unsavedRows.set(this.format.getRowKey(serverRow), serverRow);
     for (const reference of evictedRows) this.unsavedRows.set(this.format.getRowKey(reference), null);
