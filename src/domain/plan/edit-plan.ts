@@ -1,0 +1,65 @@
+import type { HouseholdRows } from '@domain/household/collections';
+import { deriveId } from '@domain/household/derive-id';
+import { deleteRow, putRow, type RowChange } from '@domain/household/row-change';
+import type { Recipe } from '@domain/recipe/recipe';
+import { saveRecipeIfAbsent } from '@domain/recipe/saved-recipes';
+import { movePlanShare } from '@domain/shopping/plan-share';
+import type { PlanEntry } from './plan-entry';
+
+export type PlanPosition = Pick<PlanEntry, 'date' | 'slot'>;
+
+export function derivePlanEntryId({ date, slot }: PlanPosition): string {
+  return deriveId('plan', date, slot);
+}
+
+export function findPlanEntry(
+  plan: readonly PlanEntry[],
+  { date, slot }: PlanPosition,
+): PlanEntry | undefined {
+  return plan.find((entry) => entry.date === date && entry.slot === slot);
+}
+
+function createPlanEntry(
+  { date, slot }: PlanPosition,
+  { recipeId, note, title }: Pick<PlanEntry, 'recipeId' | 'note' | 'title'>,
+): PlanEntry {
+  return { id: derivePlanEntryId({ date, slot }), date, slot, recipeId, note, title };
+}
+
+/** Replaces any entry at `position`, and stores `recipe` if it is not stored yet. */
+export function planRecipe(
+  rows: Pick<HouseholdRows, 'recipes'>,
+  position: PlanPosition,
+  recipe: Recipe,
+  now: number,
+): RowChange[] {
+  const entry = createPlanEntry(position, { recipeId: recipe.id, note: null, title: recipe.title });
+  return [...saveRecipeIfAbsent(rows, recipe, now), putRow('plan', entry)];
+}
+
+export function planNote(position: PlanPosition, note: string): RowChange[] {
+  return [putRow('plan', createPlanEntry(position, { recipeId: null, note, title: null }))];
+}
+
+/** Leaves the shopping list unchanged. `removePlanShare` removes the entry's amounts if the user agrees. */
+export function clearPlanEntry(entry: PlanEntry): RowChange[] {
+  return [deleteRow('plan', entry.id)];
+}
+
+export function copyPlanEntry(entry: PlanEntry, position: PlanPosition): RowChange[] {
+  return [putRow('plan', createPlanEntry(position, entry))];
+}
+
+export function movePlanEntry(
+  { shopping }: Pick<HouseholdRows, 'shopping'>,
+  entry: PlanEntry,
+  position: PlanPosition,
+): RowChange[] {
+  const movedEntry = createPlanEntry(position, entry);
+  if (movedEntry.id === entry.id) return [];
+  return [
+    ...clearPlanEntry(entry),
+    putRow('plan', movedEntry),
+    ...movePlanShare(shopping, entry, movedEntry),
+  ];
+}

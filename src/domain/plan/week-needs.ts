@@ -1,0 +1,119 @@
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+import type { Amount } from '@domain/amount/amount';
+import { sumAmounts } from '@domain/amount/sum-amounts';
+import type { LocalDate } from '@domain/calendar/local-date';
+import type { FoodMatcher } from '@domain/food/match-food';
+import type { HouseholdRows } from '@domain/household/collections';
+import type { InventoryItem } from '@domain/inventory/inventory-item';
+import { computeShortfalls } from '@domain/recipe/compute-shortfalls';
+import { computeCoverage } from '@domain/recipe/coverage';
+import { MEAL_SLOTS, type Recipe, type RecipeIngredient } from '@domain/recipe/recipe';
+import { scaleRecipe } from '@domain/recipe/scale-recipe';
+import { areNeedsListed, createRecipeNeeds, type RecipeNeed } from '@domain/shopping/add-recipe-needs';
+import type { PlanEntry } from './plan-entry';
+import { resolvePlanEntry } from './resolve-plan-entry';
+
+interface PlannedMeal {
+  entry: PlanEntry;
+  /** Scaled to the household. */
+  recipe: Recipe;
+}
+
+interface MealIngredient extends RecipeIngredient {
+  meal: PlannedMeal;
+}
+
+/** One food, summed across either the week's past meals or its remaining ones. */
+export interface WeekNeed {
+  /** Unique within a WeekNeeds. */
+  key: string;
+  name: string;
+  amounts: Amount[];
+  meals: PlannedMeal[];
+  isPast: boolean;
+  isListed: boolean;
+  /** The argument for `addRecipeNeeds`. */
+  recipeNeeds: RecipeNeed[];
+}
+
+export interface WeekNeeds {
+  /** Foods that are not in the kitchen. The needs of past meals come last. */
+  missing: WeekNeed[];
+  /** Foods that are in the kitchen, with the amount that the remaining meals need beyond it. */
+  shortfalls: WeekNeed[];
+}
+
+interface WeekNeedsInput {
+  rows: Pick<HouseholdRows, 'plan' | 'recipes' | 'shopping'>;
+  dates: readonly LocalDate[];
+  today: LocalDate;
+  householdSize: number;
+  matcher: FoodMatcher<InventoryItem>;
+}
+
+function listPlannedMeals({ rows, dates, householdSize }: WeekNeedsInput): PlannedMeal[] {
+  const entries = rows.plan.filter(({ date }) => dates.includes(date));
+  return sortBy(entries, ['date', ({ slot }) => MEAL_SLOTS.indexOf(slot)]).flatMap((entry) => {
+    const content = resolvePlanEntry(entry, rows.recipes);
+    return content.type === 'recipe' ? [{ entry, recipe: scaleRecipe(content.recipe, householdSize) }] : [];
+  });
+}
+
+function listMissingIngredients(
+  meals: readonly PlannedMeal[],
+  matcher: FoodMatcher<InventoryItem>,
+): MealIngredient[] {
+  return meals.flatMap((meal) =>
+    computeCoverage(meal.recipe.ingredients, matcher).missing.map((row) => ({ ...row, meal })),
+  );
+}
+
+function listShortIngredients(
+  meals: readonly PlannedMeal[],
+  matcher: FoodMatcher<InventoryItem>,
+): MealIngredient[] {
+  const ingredients = meals.flatMap((meal) => meal.recipe.ingredients.map((row) => ({ ...row, meal })));
+  return [...computeShortfalls(ingredients, matcher)].map(([row, shortfall]) => ({ ...row, ...shortfall }));
+}
+
+function sumByFood(
+  ingredients: readonly MealIngredient[],
+  category: 'upcoming' | 'past' | 'shortfall',
+  rows: WeekNeedsInput['rows'],
+): WeekNeed[] {
+  return uniqBy(ingredients, 'normalizedName').map(({ name, normalizedName }) => {
+    const foodIngredients = ingredients.filter((row) => row.normalizedName === normalizedName);
+    const meals = uniqBy(foodIngredients, 'meal').map(({ meal }) => meal);
+    const recipeNeeds = meals.flatMap((meal) => {
+      const mealIngredients = foodIngredients.filter((row) => row.meal === meal);
+      return createRecipeNeeds(
+        { ...meal.recipe, ingredients: mealIngredients },
+        mealIngredients,
+        meal.entry.id,
+      );
+    });
+    return {
+      key: `${category}:${normalizedName}`,
+      name,
+      amounts: sumAmounts(foodIngredients),
+      meals,
+      isPast: category === 'past',
+      isListed: areNeedsListed(rows, recipeNeeds),
+      recipeNeeds,
+    };
+  });
+}
+
+export function computeWeekNeeds(input: WeekNeedsInput): WeekNeeds {
+  const { rows, today, matcher } = input;
+  const [pastMeals, upcomingMeals] = partition(listPlannedMeals(input), ({ entry }) => entry.date < today);
+  return {
+    missing: [
+      ...sumByFood(listMissingIngredients(upcomingMeals, matcher), 'upcoming', rows),
+      ...sumByFood(listMissingIngredients(pastMeals, matcher), 'past', rows),
+    ],
+    shortfalls: sumByFood(listShortIngredients(upcomingMeals, matcher), 'shortfall', rows),
+  };
+}

@@ -1,0 +1,73 @@
+import type { HouseholdRows } from '@domain/household/collections';
+import { deriveId } from '@domain/household/derive-id';
+import { deleteRow, putRow, type RowChange } from '@domain/household/row-change';
+import { addRecipeNeeds, relinkSources, type RecipeNeed } from '@domain/shopping/add-recipe-needs';
+import { diffShoppingLists, type RowContext } from '@domain/shopping/shopping-list';
+import type { Favorite } from './favorite';
+import type { Recipe } from './recipe';
+
+/** Stores a recipe that a row is about to link to. A stored recipe is never overwritten by a scaled copy. */
+export function saveRecipeIfAbsent(
+  { recipes }: Pick<HouseholdRows, 'recipes'>,
+  recipe: Recipe,
+  now: number,
+): RowChange[] {
+  const isStored = recipes.some(({ id }) => id === recipe.id);
+  return isStored ? [] : [putRow('recipes', { ...recipe, createdAt: now })];
+}
+
+export function shopForRecipe(
+  rows: Pick<HouseholdRows, 'recipes' | 'plan' | 'shopping'>,
+  recipe: Recipe,
+  needs: readonly RecipeNeed[],
+  context: RowContext,
+): RowChange[] {
+  return [...saveRecipeIfAbsent(rows, recipe, context.now), ...addRecipeNeeds(rows, needs, context)];
+}
+
+/** Stores a new or edited recipe, and copies its title to the plan entries and sources that link to it. */
+export function saveRecipe(
+  { plan, shopping }: Pick<HouseholdRows, 'plan' | 'shopping'>,
+  recipe: Recipe,
+): RowChange[] {
+  const { id, title } = recipe;
+  const staleEntries = plan.filter((entry) => entry.recipeId === id && entry.title !== title);
+  const retitledItems = shopping.map((item) =>
+    relinkSources(item, (source) => source.recipeId === id, { title }),
+  );
+  return [
+    putRow('recipes', recipe),
+    ...staleEntries.map((entry) => putRow('plan', { ...entry, title })),
+    ...diffShoppingLists(shopping, retitledItems),
+  ];
+}
+
+function deleteFavorites(favorites: readonly Favorite[], recipeId: string): RowChange[] {
+  return favorites
+    .filter((favorite) => favorite.recipeId === recipeId)
+    .map(({ id }) => deleteRow('favorites', id));
+}
+
+export function toggleFavorite(
+  rows: Pick<HouseholdRows, 'recipes' | 'favorites'>,
+  recipe: Recipe,
+  now: number,
+): RowChange[] {
+  const deletions = deleteFavorites(rows.favorites, recipe.id);
+  if (deletions.length > 0) return deletions;
+  const favorite = { id: deriveId('favorite', recipe.id), recipeId: recipe.id, savedAt: now };
+  return [...saveRecipeIfAbsent(rows, recipe, now), putRow('favorites', favorite)];
+}
+
+/** Shopping rows are unchanged, because their sources carry the title. */
+export function deleteRecipe(
+  { favorites, plan }: Pick<HouseholdRows, 'favorites' | 'plan'>,
+  recipe: Recipe,
+): RowChange[] {
+  const entries = plan.filter((entry) => entry.recipeId === recipe.id);
+  return [
+    deleteRow('recipes', recipe.id),
+    ...deleteFavorites(favorites, recipe.id),
+    ...entries.map((entry) => putRow('plan', { ...entry, recipeId: null, note: recipe.title, title: null })),
+  ];
+}
