@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { LIMITS } from '@domain/validation/limits';
 import { convertQuantity, roundQuantity, type Amount } from './amount';
 
@@ -15,6 +16,8 @@ const SPOON_AND_CUP_MEASURES = [
   { unit: 'tsp', step: 1 / 2, minQuantity: 1 / 2 },
 ];
 const MAX_RELATIVE_ERROR = 0.06;
+/** The smallest positive result of `roundQuantity`. */
+const MIN_QUANTITY = 1e-6;
 
 function roundToStep(quantity: number, step: number): number {
   const stepCount = Math.max(1, Math.round(roundQuantity(quantity / step)));
@@ -80,7 +83,7 @@ function roundToMeasurable(quantity: number, unit: string | null): Amount {
 }
 
 export function clampAmount({ quantity, unit }: Amount): Amount {
-  return { quantity: quantity === null ? null : Math.min(quantity, LIMITS.quantity), unit };
+  return { quantity: quantity === null ? null : clamp(quantity, MIN_QUANTITY, LIMITS.quantity), unit };
 }
 
 /** Multiplies `amount` by `factor` and rounds it to a measurable amount, which may have another unit. */

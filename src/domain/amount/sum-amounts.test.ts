@@ -20,6 +20,7 @@ describe('sumAmounts', () => {
     ['1 pcs + 2', '3 pcs'],
     ['2 pcs + 200 g + 1 pcs', '3 pcs + 200 g'],
     ['? + 200 g', '200 g'],
+    ['0.0000001 g', '0.000001 g'],
     ['9000 pcs + 9000 pcs', '10000 pcs'],
   ])('sums %s to %s', (addends, expected) => {
     expect(sumAmounts(parseAmounts(addends))).toEqual(parseAmounts(expected));

@@ -4,13 +4,7 @@ import {
   buildRecipe,
   buildRows,
 } from '@domain/household/__fixtures__/row-builders';
-import {
-  addLine,
-  addPlannedRecipe,
-  addRecipe,
-  checkAllItems,
-  summarizeList,
-} from './__fixtures__/shopping-actions';
+import { addLine, addPlannedRecipe, checkAllItems, summarizeList } from './__fixtures__/shopping-actions';
 import { clearCheckedItems, editShoppingItem, setItemChecked } from './edit-shopping-list';
 import { removePlanShare } from './plan-share';
 
