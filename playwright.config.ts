@@ -1,0 +1,39 @@
+import { defineConfig } from '@playwright/test';
+import { LOOPBACK_HOST } from './dev/emulator-settings';
+import { LOCAL_ENVIRONMENT } from './dev/local-environment';
+
+const EXPORT_PORT = 8090;
+const EXPORT_URL = `http://${LOOPBACK_HOST}:${EXPORT_PORT}`;
+
+const exportServer = {
+  cwd: 'dev',
+  command: `npx expo export --platform web && npx sirv dist --single --quiet --host ${LOOPBACK_HOST} --port ${EXPORT_PORT}`,
+  env: LOCAL_ENVIRONMENT,
+  url: EXPORT_URL,
+  timeout: 300_000,
+};
+
+/** The URL of a running dev entry, which is then tested instead of a production-mode export. */
+const runningServerUrl = process.env.RUMMAGE_WEB_URL;
+
+// Several runs can share a running server, and each one empties its output directory. Workers inherit the id.
+process.env.RUMMAGE_RUN_ID ??= runningServerUrl ? `browser-${process.pid}` : 'browser';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  outputDir: `test-results/${process.env.RUMMAGE_RUN_ID}`,
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: runningServerUrl ?? EXPORT_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    permissions: ['camera'],
+    screenshot: 'only-on-failure',
+  },
+  webServer: runningServerUrl ? undefined : exportServer,
+});

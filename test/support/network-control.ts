@@ -1,0 +1,41 @@
+import type { BrowserContext, Route } from '@playwright/test';
+import { EMULATOR_PORTS, LOOPBACK_HOST } from '../../dev/emulator-settings';
+
+const LOOPBACK_HOSTNAMES = ['localhost', LOOPBACK_HOST];
+const HOT_RELOAD_PATHS = ['/hot', '/message'];
+
+type EmulatorState = 'reachable' | 'refusing' | 'unresponsive';
+
+export interface NetworkControl {
+  /** Affects new requests to the emulators only, so the page stays online and can be reloaded. */
+  setEmulatorState(state: EmulatorState): Promise<void>;
+}
+
+function isExternalUrl(url: URL): boolean {
+  return url.protocol.startsWith('http') && !LOOPBACK_HOSTNAMES.includes(url.hostname);
+}
+
+function isEmulatorUrl(url: URL): boolean {
+  return Object.values(EMULATOR_PORTS).includes(Number(url.port));
+}
+
+/** Aborts every request that would leave loopback, and disconnects Metro's hot reloading. */
+export async function installNetworkControl(context: BrowserContext): Promise<NetworkControl> {
+  await context.route(isExternalUrl, (route) => route.abort());
+  await context.routeWebSocket(
+    (url) => HOT_RELOAD_PATHS.includes(url.pathname),
+    // A routed socket stays open without reaching the server.
+    () => {},
+  );
+
+  const pendingRoutes: Route[] = [];
+  return {
+    async setEmulatorState(state) {
+      await Promise.all(pendingRoutes.splice(0).map((route) => route.abort()));
+      await context.unroute(isEmulatorUrl);
+      if (state === 'refusing')
+        await context.route(isEmulatorUrl, (route) => route.abort('connectionrefused'));
+      if (state === 'unresponsive') await context.route(isEmulatorUrl, (route) => pendingRoutes.push(route));
+    },
+  };
+}
