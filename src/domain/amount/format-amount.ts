@@ -35,3 +35,8 @@ export function formatAmount({ quantity, unit }: Amount): string {
   const quantityText = formatQuantity(quantity, unit);
   return unit === null ? quantityText : `${quantityText} ${formatUnit(unit, quantity)}`;
 }
+
+/** Like formatAmount, but writes a count of pieces as a bare number. */
+export function formatShortAmount({ quantity, unit }: Amount): string {
+  return formatAmount({ quantity, unit: unit === 'pcs' ? null : unit });
+}

@@ -29,3 +29,9 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 export type ProfileSettings = Pick<Profile, 'householdSize' | 'diets' | 'appliances'>;
+
+export const DEFAULT_PROFILE_SETTINGS: ProfileSettings = {
+  householdSize: 2,
+  diets: [],
+  appliances: ['stovetop', 'oven', 'microwave'],
+};

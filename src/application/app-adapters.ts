@@ -1,0 +1,23 @@
+import type { AuthService } from '@domain/account/auth-service';
+import type { Connectivity } from '@domain/device/connectivity';
+import type { KeyValueStore } from '@domain/device/key-value-store';
+import type { HouseholdRepository } from '@domain/household/household-repository';
+import type { MealSuggester } from '@domain/recipe/meal-suggester';
+import type { PhotoScanner } from '@domain/scan/photo-scanner';
+import type { PhotoFiles } from '@domain/scan/photo-source';
+import type { Camera } from './scan/camera';
+
+/** Every port through which the app reaches the device and the server. */
+export interface AppAdapters {
+  auth: AuthService;
+  camera: Camera;
+  connectivity: Connectivity;
+  mealSuggester: MealSuggester;
+  photoFiles: PhotoFiles;
+  photoScanner: PhotoScanner;
+  /** Settings of the device, which outlive a sign-out. */
+  preferences: KeyValueStore;
+  createId: () => string;
+  getTimeZone: () => string | null;
+  openRepository: (userId: string) => Promise<HouseholdRepository>;
+}

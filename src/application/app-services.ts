@@ -1,0 +1,35 @@
+import * as z from 'zod';
+import { createStore } from 'zustand/vanilla';
+import type { AppAdapters } from './app-adapters';
+import { createAccountStore, type AccountStore } from './session/account-store';
+import { openPersistedStore, type PersistedStore, type ReadonlyStore } from './storage/persisted-store';
+
+const colorSchemeSchema = z.enum(['light', 'dark']);
+export type ColorScheme = z.infer<typeof colorSchemeSchema>;
+
+/** The state that exists whether or not a user is signed in. */
+export interface AppServices {
+  adapters: AppAdapters;
+  account: AccountStore;
+  /** Null follows the system. */
+  appearance: PersistedStore<ColorScheme>;
+  isOnline: ReadonlyStore<boolean>;
+}
+
+export async function startAppServices(adapters: AppAdapters): Promise<AppServices> {
+  const isOnline = createStore<boolean>(() => true);
+  adapters.connectivity.observeOnline((value) => isOnline.setState(value, true));
+  adapters.photoFiles.deleteLeftovers();
+
+  return {
+    adapters,
+    isOnline,
+    account: createAccountStore(adapters),
+    appearance: await openPersistedStore({
+      storage: adapters.preferences,
+      key: 'rummage.appearance',
+      schema: colorSchemeSchema,
+      onError: (error) => console.warn('Cannot access the preference "appearance"', error),
+    }),
+  };
+}

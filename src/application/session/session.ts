@@ -1,0 +1,48 @@
+import { createStore } from 'zustand/vanilla';
+import type { AppAdapters } from '@application/app-adapters';
+import { createHouseholdStore } from '@application/household/household-store';
+import { openReviewStore, type ReviewStore } from '@application/scan/review-store';
+import { openPersistedStore, type ReadonlyStore } from '@application/storage/persisted-store';
+import type { User } from '@domain/account/auth-service';
+import type { SyncProblem } from '@domain/household/household-repository';
+import type { SessionScope } from './session-scope';
+
+export type BackgroundProblem = SyncProblem | { type: 'draft-failed' };
+
+/** All state of one signed-in user. It is discarded as a whole at sign-out. */
+export interface Session extends SessionScope {
+  /** Background failures that the user has not dismissed yet. */
+  problems: ReadonlyStore<readonly BackgroundProblem[]>;
+  dismissProblems(): void;
+  review: ReviewStore;
+}
+
+export async function openSession(user: User, adapters: AppAdapters): Promise<Session> {
+  const repository = await adapters.openRepository(user.id);
+
+  const problems = createStore<readonly BackgroundProblem[]>(() => []);
+  const reportProblem = (problem: BackgroundProblem): void =>
+    problems.setState([...problems.getState(), problem], true);
+  repository.observeProblems(reportProblem);
+
+  const scope: SessionScope = {
+    user,
+    adapters,
+    repository,
+    household: createHouseholdStore(repository),
+    openDraft: (key, schema) =>
+      openPersistedStore({
+        storage: repository.drafts,
+        key,
+        schema,
+        onError: () => reportProblem({ type: 'draft-failed' }),
+      }),
+  };
+
+  return {
+    ...scope,
+    problems,
+    dismissProblems: () => problems.setState([], true),
+    review: await openReviewStore(scope),
+  };
+}

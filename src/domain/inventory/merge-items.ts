@@ -1,0 +1,142 @@
+import isEqual from 'lodash/isEqual';
+import { roundQuantity } from '@domain/amount/amount';
+import type { Unit } from '@domain/amount/unit';
+import type { LocalDate } from '@domain/calendar/local-date';
+import { normalizeName } from '@domain/food/normalize-name';
+import { putRow, type PutChange } from '@domain/household/row-change';
+import { LIMITS } from '@domain/validation/limits';
+import { findMergeTarget, resolveMergedUnit } from './find-merge-target';
+import { isExpired } from './freshness';
+import type { InventoryItem } from './inventory-item';
+
+export interface IncomingItem extends Pick<
+  InventoryItem,
+  'name' | 'quantity' | 'location' | 'bestBefore' | 'source'
+> {
+  /** Null takes the existing row's unit, or "pcs" for a new row. */
+  unit: Unit | null;
+  /** The food may already be listed at this location, in which case it is not added a second time. */
+  isRecount?: boolean;
+  /** The user's answer to an "expiry-conflict" outcome. */
+  replacesExpired?: boolean;
+}
+
+export type MergeOutcome =
+  | { type: 'created'; item: InventoryItem }
+  | { type: 'merged' | 'recounted' | 'replaced'; previous: InventoryItem; item: InventoryItem }
+  | { type: 'expiry-conflict' | 'overflow'; previous: InventoryItem };
+
+export interface MergePlan {
+  /** One outcome per incoming item, in order. */
+  outcomes: MergeOutcome[];
+  changes: PutChange<'inventory'>[];
+}
+
+interface MergeContext {
+  today: LocalDate;
+  createId: () => string;
+}
+
+function createItem(incoming: IncomingItem, id: string): InventoryItem {
+  const { name, quantity, unit, location, bestBefore, source } = incoming;
+  return {
+    id,
+    name,
+    normalizedName: normalizeName(name),
+    quantity,
+    unit: unit ?? 'pcs',
+    location,
+    bestBefore,
+    source,
+  };
+}
+
+/** Applies `combine` when both values are known, and otherwise keeps the known one. */
+function combineKnown<Value>(
+  a: Value | null,
+  b: Value | null,
+  combine: (a: Value, b: Value) => Value,
+): Value | null {
+  return a !== null && b !== null ? combine(a, b) : (a ?? b);
+}
+
+function selectEarlierDate(a: LocalDate, b: LocalDate): LocalDate {
+  return a < b ? a : b;
+}
+
+function recountItem(listedItems: readonly InventoryItem[], incoming: IncomingItem): MergeOutcome | null {
+  const comparableItem = findMergeTarget(listedItems, incoming);
+  const previous = comparableItem ?? listedItems[0];
+  if (!previous) return null;
+
+  const item = { ...previous, bestBefore: incoming.bestBefore ?? previous.bestBefore };
+  if (comparableItem) {
+    // A photo can hide food but cannot invent it, so a recount only raises a quantity.
+    item.quantity = combineKnown(previous.quantity, incoming.quantity, Math.max);
+    item.unit = resolveMergedUnit(previous, incoming);
+  }
+  return { type: 'recounted', previous, item };
+}
+
+function addToItem(previous: InventoryItem, incoming: IncomingItem, today: LocalDate): MergeOutcome {
+  const unit = resolveMergedUnit(previous, incoming);
+
+  if (isExpired(previous, today)) {
+    if (incoming.replacesExpired === undefined) return { type: 'expiry-conflict', previous };
+    if (incoming.replacesExpired) {
+      const quantity = incoming.quantity ?? previous.quantity;
+      const { location, bestBefore, source } = incoming;
+      return {
+        type: 'replaced',
+        previous,
+        item: { ...previous, quantity, unit, location, bestBefore, source },
+      };
+    }
+  }
+
+  const quantity = combineKnown(previous.quantity, incoming.quantity, (a, b) => roundQuantity(a + b));
+  if (quantity !== null && quantity > LIMITS.quantity) return { type: 'overflow', previous };
+  const bestBefore = combineKnown(previous.bestBefore, incoming.bestBefore, selectEarlierDate);
+  return { type: 'merged', previous, item: { ...previous, quantity, unit, bestBefore } };
+}
+
+function mergeItem(
+  sameFoodItems: readonly InventoryItem[],
+  incoming: IncomingItem,
+  context: MergeContext,
+): MergeOutcome {
+  if (incoming.isRecount) {
+    const listedItems = sameFoodItems.filter((item) => item.location === incoming.location);
+    const outcome = recountItem(listedItems, incoming);
+    if (outcome) return outcome;
+  }
+  const target = findMergeTarget(sameFoodItems, incoming);
+  if (target) return addToItem(target, incoming, context.today);
+  return { type: 'created', item: createItem(incoming, context.createId()) };
+}
+
+/** The one rule by which photographed, typed and bought food enters the inventory. */
+export function mergeItems(
+  inventory: readonly InventoryItem[],
+  incomingItems: readonly IncomingItem[],
+  context: MergeContext,
+): MergePlan {
+  const changedItems = new Map<string, InventoryItem>();
+
+  const outcomes = incomingItems.map((incoming) => {
+    const normalizedName = normalizeName(incoming.name);
+    const isSameFood = (item: InventoryItem): boolean => item.normalizedName === normalizedName;
+    const sameFoodItems = [
+      ...[...changedItems.values()].filter(isSameFood),
+      ...inventory.filter((item) => isSameFood(item) && !changedItems.has(item.id)),
+    ];
+
+    const outcome = mergeItem(sameFoodItems, incoming, context);
+    if ('item' in outcome && !sameFoodItems.some((item) => isEqual(item, outcome.item))) {
+      changedItems.set(outcome.item.id, outcome.item);
+    }
+    return outcome;
+  });
+
+  return { outcomes, changes: [...changedItems.values()].map((item) => putRow('inventory', item)) };
+}

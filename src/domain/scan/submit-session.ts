@@ -1,0 +1,43 @@
+import isEqual from 'lodash/isEqual';
+import { normalizeName } from '@domain/food/normalize-name';
+import type { InventoryItem } from '@domain/inventory/inventory-item';
+import type { IncomingItem } from '@domain/inventory/merge-items';
+import type { ReviewRow, ScanSession } from './scan-session';
+
+export function listKeptRows(session: ScanSession): ReviewRow[] {
+  return session.rows.filter((row) => row.kept);
+}
+
+export function toIncomingItem(session: ScanSession, row: ReviewRow): IncomingItem {
+  const { name, quantity, unit, bestBefore } = row;
+  const isInPhoto = row.confidence !== null || row.regions.length > 0;
+  return {
+    name,
+    quantity,
+    unit,
+    bestBefore,
+    location: row.location ?? session.location,
+    source: isInPhoto ? 'photo' : 'manual',
+    isRecount: session.isRecount,
+  };
+}
+
+/** Returns the ticked rows whose food the inventory already lists at the same location. */
+export function listAlreadyListedRows(
+  session: ScanSession,
+  inventory: readonly InventoryItem[],
+): ReviewRow[] {
+  return listKeptRows(session).filter((row) => {
+    const normalizedName = normalizeName(row.name);
+    const location = row.location ?? session.location;
+    return inventory.some((item) => item.normalizedName === normalizedName && item.location === location);
+  });
+}
+
+/** True when the process was killed after the inventory was written but before the draft was removed. */
+export function wasSessionApplied(
+  { submittedItems }: ScanSession,
+  inventory: readonly InventoryItem[],
+): boolean {
+  return submittedItems?.some((submitted) => inventory.some((item) => isEqual(item, submitted))) ?? false;
+}
