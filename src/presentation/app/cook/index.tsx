@@ -1,0 +1,3 @@
+export function CookScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CreditsScreen(): null {
+  return null;
+}

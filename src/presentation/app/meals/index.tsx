@@ -1,0 +1,3 @@
+export function MealsScreen(): null {
+  return null;
+}

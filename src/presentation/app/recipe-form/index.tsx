@@ -1,0 +1,6 @@
+export function NewRecipeScreen(): null {
+  return null;
+}
+export function EditRecipeScreen(): null {
+  return null;
+}

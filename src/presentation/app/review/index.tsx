@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import { useDiscardGuard } from '@presentation/base/hooks/use-discard-guard';
+import { useSession } from '@presentation/base/hooks/use-session';
+import { Screen } from '@presentation/base/layout/screen';
+import { StackHeader } from '@presentation/base/layout/stack-header';
+import { Button } from '@presentation/base/widgets/button';
+import { EmptyState } from '@presentation/base/widgets/empty-state';
+import { strings } from '@presentation/i18n/strings';
+import type { StackScreenProps } from '@presentation/navigation/routes';
+import { ReviewEditor } from './review-editor';
+import { useSubmitReview } from './use-submit-review';
+
+export function ReviewScreen({ navigation }: StackScreenProps<'Review'>): ReactElement {
+  const { review } = useSession();
+  const session = useStore(review.draft);
+  const hasEdits = session !== null && session.isEdited && session.rows.length > 0;
+  const allowLeaving = useDiscardGuard(hasEdits, {
+    message: strings.review.discardMessage,
+    onLeave: review.discardDraft,
+  });
+  const submitReview = useSubmitReview(() => {
+    allowLeaving();
+    navigation.popTo('Tabs', { screen: 'Kitchen' });
+  });
+
+  if (session) return <ReviewEditor session={session} onSubmit={submitReview} />;
+  return (
+    <Screen header={<StackHeader title={strings.screenTitles.Review} dismissal="close" />}>
+      <EmptyState picture="camera" title={strings.review.noDraftTitle}>
+        <Button label={strings.kitchen.snap} icon="camera" onPress={() => navigation.replace('Snap')} />
+      </EmptyState>
+    </Screen>
+  );
+}

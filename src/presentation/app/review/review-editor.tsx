@@ -1,0 +1,118 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { toTypedFood } from '@domain/inventory/typed-food';
+import type { ParsedLine } from '@domain/parsing/parse-line';
+import type { ReviewRow, ScanSession } from '@domain/scan/scan-session';
+import { listKeptRows } from '@domain/scan/submit-session';
+import { Screen } from '@presentation/base/layout/screen';
+import { StackHeader } from '@presentation/base/layout/stack-header';
+import { QuickAddField } from '@presentation/base/quick-add/quick-add-field';
+import { Button } from '@presentation/base/widgets/button';
+import { strings } from '@presentation/i18n/strings';
+import { LocationChip } from './location-chip';
+import { PhotoPanel } from './photo/photo-panel';
+import { ReviewList } from './review-list';
+import { AddPhoto } from './sections/add-photo';
+import { UnnamedStrip } from './sections/unnamed-strip';
+import { UsualFoods } from './sections/usual-foods';
+import { ActiveSheet } from './sheets/active-sheet';
+import { usePhotoLayout } from './use-photo-layout';
+import { usePhotoSelection } from './use-photo-selection';
+import { useReviewActions, type ReviewSheet } from './use-review-actions';
+
+export function ReviewEditor({
+  session,
+  onSubmit,
+}: {
+  session: ScanSession;
+  onSubmit: () => void;
+}): ReactElement {
+  const { photos, photo, selectedRowId, selectPhoto, selectRow } = usePhotoSelection();
+  const { isPinned, photoStyle, bodyStyle } = usePhotoLayout();
+  const [sheet, setSheet] = useState<ReviewSheet | null>(null);
+  const [scrollTarget, setScrollTarget] = useState<{ rowId: string } | null>(null);
+  const revealRow = useCallback((rowId: string) => setScrollTarget({ rowId }), []);
+  const actions = useReviewActions({ selectRow, revealRow, openSheet: setSheet });
+  const keptCount = listKeptRows(session).length;
+
+  function addLines(lines: ParsedLine[]): boolean {
+    actions.addFoods(lines.map(toTypedFood));
+    return true;
+  }
+
+  function findRow(row: ReviewRow): void {
+    selectRow(row);
+    revealRow(row.id);
+  }
+
+  const photoPanel = photo && (
+    <PhotoPanel
+      photo={photo}
+      photos={photos}
+      rows={session.rows}
+      selectedRowId={selectedRowId}
+      onSelectPhoto={selectPhoto}
+      onSelectRow={findRow}
+      onSelectSpot={(region) => setSheet({ type: 'spot', region })}
+      style={photoStyle}
+    />
+  );
+
+  return (
+    <Screen
+      hasColumns={photo !== undefined}
+      header={
+        <StackHeader
+          title={strings.screenTitles.Review}
+          dismissal="close"
+          action={
+            <LocationChip
+              value={session.location}
+              onChange={(location) => actions.editDraft((draft) => ({ ...draft, location }))}
+            />
+          }
+        />
+      }
+      footer={
+        <>
+          <QuickAddField label={strings.review.quickAdd} previewPosition="above" onAdd={addLines} />
+          <Button
+            label={strings.item.submit}
+            count={keptCount}
+            disabled={keptCount === 0}
+            onPress={onSubmit}
+          />
+        </>
+      }
+    >
+      <View style={bodyStyle}>
+        {isPinned && photoPanel}
+        <View style={styles.list}>
+          <ReviewList
+            session={session}
+            selectedRowId={selectedRowId}
+            scrollTarget={scrollTarget}
+            actions={actions}
+            header={!isPinned && photoPanel}
+          >
+            <UnnamedStrip
+              regions={session.unnamedRegions}
+              photos={photos}
+              onSelect={(region) => setSheet({ type: 'unnamed', region })}
+            />
+            <UsualFoods
+              session={session}
+              onAdd={(name) => actions.addFoods([{ name, quantity: null, unit: null }])}
+            />
+            {session.rows.length > 0 && <AddPhoto hasPhoto={photo !== undefined} />}
+          </ReviewList>
+        </View>
+      </View>
+      {sheet && (
+        <ActiveSheet sheet={sheet} session={session} actions={actions} onClose={() => setSheet(null)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

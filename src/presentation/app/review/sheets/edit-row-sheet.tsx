@@ -1,0 +1,41 @@
+import pick from 'lodash/pick';
+import type { ReactElement } from 'react';
+import type { RowEdit } from '@domain/scan/edit-session';
+import { confirmDiscard } from '@presentation/base/hooks/use-discard-guard';
+import { ItemFields } from '@presentation/base/item-form/item-fields';
+import type { ItemFormOutput } from '@presentation/base/item-form/item-form-schema';
+import { useItemForm } from '@presentation/base/item-form/use-item-form';
+import { Sheet } from '@presentation/base/layout/sheet';
+import { Button } from '@presentation/base/widgets/button';
+import { strings } from '@presentation/i18n/strings';
+
+interface EditRowSheetProps {
+  initialValues: ItemFormOutput;
+  onSave: (edit: RowEdit) => void;
+  onClose: () => void;
+}
+
+export function EditRowSheet({ initialValues, onSave, onClose }: EditRowSheetProps): ReactElement {
+  const form = useItemForm(initialValues);
+  const { isDirty, dirtyFields } = form.formState;
+
+  function saveRow(values: ItemFormOutput): void {
+    // An unedited location is left out, so that the row keeps following the review's location.
+    onSave({ ...pick(values, Object.keys(dirtyFields)), unit: values.unit, kept: true });
+    onClose();
+  }
+
+  async function closeSheet(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      title={strings.screenTitles.EditItem}
+      onClose={closeSheet}
+      footer={<Button label={strings.common.save} onPress={form.handleSubmit(saveRow)} />}
+    >
+      <ItemFields form={form} />
+    </Sheet>
+  );
+}

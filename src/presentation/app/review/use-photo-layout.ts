@@ -1,0 +1,42 @@
+import { useSyncExternalStore } from 'react';
+import { Keyboard, useWindowDimensions, type ViewStyle } from 'react-native';
+import type { Unsubscribe } from '@core/unsubscribe';
+import { useLayout } from '@presentation/base/hooks/use-layout';
+import { SPACE } from '@presentation/base/theme/tokens';
+
+const PHOTO_HEIGHT_RATIO = 0.3;
+// Below this, a pinned photo would leave too little room for the rows.
+const MIN_HEIGHT_FOR_PINNING = 640;
+
+function observeKeyboard(listener: () => void): Unsubscribe {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+/** The photo stays in view beside or above the rows where there is room, and otherwise scrolls with them. */
+export function usePhotoLayout(): { isPinned: boolean; photoStyle: ViewStyle; bodyStyle: ViewStyle } {
+  const { isWide } = useLayout();
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useSyncExternalStore(observeKeyboard, () => Keyboard.isVisible());
+
+  if (isWide) {
+    return {
+      isPinned: true,
+      photoStyle: { flex: 1, marginLeft: SPACE.lg, marginVertical: SPACE.lg },
+      bodyStyle: { flex: 1, flexDirection: 'row' },
+    };
+  }
+  const isPinned = !isKeyboardVisible && height / fontScale >= MIN_HEIGHT_FOR_PINNING;
+  return {
+    isPinned,
+    photoStyle: {
+      height: height * PHOTO_HEIGHT_RATIO,
+      marginHorizontal: isPinned ? SPACE.lg : 0,
+      marginBottom: SPACE.xs,
+    },
+    bodyStyle: { flex: 1 },
+  };
+}

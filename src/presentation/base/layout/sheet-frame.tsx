@@ -1,0 +1,115 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLayout } from '@presentation/base/hooks/use-layout';
+import { createStylesHook } from '@presentation/base/theme/theme';
+import { MOTION_DURATION_MS, RADIUS, SIZE, SPACE } from '@presentation/base/theme/tokens';
+import { IconButton } from '@presentation/base/widgets/icon-button';
+import { Text } from '@presentation/base/widgets/text';
+import { strings } from '@presentation/i18n/strings';
+
+const SLIDE_DISTANCE = 48;
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Pinned under the title, such as a search field. */
+  header?: ReactNode;
+  /** Pinned under the scrolling content, for the main action. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** A modal panel: at the bottom edge on a phone, and centered in a wide window. */
+export function SheetFrame({ title, onClose, header, footer, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isWide } = useLayout();
+
+  const progress = useSharedValue(0);
+  useEffect(() => progress.set(withTiming(1, { duration: MOTION_DURATION_MS })), [progress]);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+  }));
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.window, isWide && styles.wideWindow, { paddingTop: insets.top + SPACE.xxl }]}
+      >
+        <Animated.View
+          style={[styles.backdrop, fadeStyle]}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            isWide ? styles.widePanel : { paddingBottom: insets.bottom + SPACE.lg },
+            slideStyle,
+          ]}
+        >
+          <View style={styles.titleRow}>
+            <Text
+              variant="title"
+              role="heading"
+              aria-level={2}
+              maxFontSizeMultiplier={1.5}
+              style={styles.title}
+            >
+              {title}
+            </Text>
+            <IconButton
+              label={strings.common.close}
+              icon="close"
+              variant="plain"
+              color="muted"
+              onPress={onClose}
+            />
+          </View>
+          {header ? <View style={styles.pinned}>{header}</View> : null}
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.pinned}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  window: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  wideWindow: { justifyContent: 'center' },
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: SIZE.sheetWidth,
+    borderTopLeftRadius: RADIUS.xl,
+    borderTopRightRadius: RADIUS.xl,
+    backgroundColor: colors.page,
+    boxShadow: `0 0 0 1px ${colors.line}`,
+  },
+  widePanel: { marginBottom: SPACE.xxl, paddingBottom: SPACE.md, borderRadius: RADIUS.xl },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.xs,
+    paddingTop: SPACE.md,
+  },
+  title: { flex: 1 },
+  body: { gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  pinned: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
+}));

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@presentation/base/theme/tokens';
+import { IconButton } from '@presentation/base/widgets/icon-button';
+import { Text } from '@presentation/base/widgets/text';
+import { strings } from '@presentation/i18n/strings';
+
+interface TabHeaderProps {
+  title: string;
+  subtitle: string;
+  /** IconButtons, placed before the Settings button. */
+  actions?: ReactNode;
+}
+
+export function TabHeader({ title, subtitle, actions }: TabHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.header}>
+      <View style={styles.texts}>
+        <Text variant="display" role="heading" maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        <Text variant="caption" color="muted">
+          {subtitle}
+        </Text>
+      </View>
+      {actions}
+      <IconButton
+        label={strings.screenTitles.Settings}
+        icon="settings-outline"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.lg,
+    paddingBottom: SPACE.sm,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import type { ColorName } from '@presentation/base/theme/colors';
+import { useTheme } from '@presentation/base/theme/theme';
+import { TYPOGRAPHY, type TextVariant } from '@presentation/base/theme/typography';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Defaults to left, so that a right-to-left name stays in line with its row. */
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align = 'left',
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText {...props} style={[TYPOGRAPHY[variant], styles[align], { color: colors[color] }, style]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { getCalendars } from 'expo-localization';
+import type { AppAdapters } from '@application/app-adapters';
+import type { Camera } from '@application/scan/camera';
+import type { IdTokenProvider } from '@domain/account/auth-service';
+import { photoFiles } from '@infrastructure/camera/photo-files';
+import { createConnectivity } from '@infrastructure/connectivity/connectivity';
+import { createAuthService } from '@infrastructure/firebase/auth-service';
+import type { FirebaseClient } from '@infrastructure/firebase/firebase-client';
+import { createMealSuggester } from '@infrastructure/firebase/meal-suggester';
+import { createPhotoScanner } from '@infrastructure/firebase/photo-scanner';
+import { openHouseholdRepository } from '@infrastructure/sync/open-household-repository';
+
+/** What an entry point chooses. */
+export interface EntryDependencies {
+  firebase: FirebaseClient;
+  idTokenProvider: IdTokenProvider;
+  camera: Camera;
+}
+
+export function createAdapters({ firebase, idTokenProvider, camera }: EntryDependencies): AppAdapters {
+  const connectivity = createConnectivity();
+  return {
+    auth: createAuthService(firebase, idTokenProvider),
+    camera,
+    connectivity,
+    mealSuggester: createMealSuggester(firebase.functions),
+    photoFiles,
+    photoScanner: createPhotoScanner(firebase.functions),
+    preferences: AsyncStorage,
+    createId: randomUUID,
+    getTimeZone: () => getCalendars()[0].timeZone,
+    openRepository: (userId) =>
+      openHouseholdRepository({ firestore: firebase.firestore, userId, connectivity }),
+  };
+}

@@ -1,0 +1,31 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { KitchenScreen } from '@presentation/app/kitchen';
+import { MealsScreen } from '@presentation/app/meals';
+import { PlanScreen } from '@presentation/app/plan';
+import { SavedScreen } from '@presentation/app/saved';
+import { ShoppingScreen } from '@presentation/app/shopping';
+import { useLayout } from '@presentation/base/hooks/use-layout';
+import type { TabParams } from './routes';
+import { renderScreenBoundary } from './screen-boundary';
+import { TabBar } from './tab-bar';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactElement {
+  const { isWide } = useLayout();
+  return (
+    <Tab.Navigator
+      backBehavior="history"
+      tabBar={(props) => <TabBar {...props} />}
+      screenLayout={renderScreenBoundary}
+      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+    >
+      <Tab.Screen name="Kitchen" component={KitchenScreen} />
+      <Tab.Screen name="Meals" component={MealsScreen} />
+      <Tab.Screen name="Plan" component={PlanScreen} />
+      <Tab.Screen name="Shopping" component={ShoppingScreen} />
+      <Tab.Screen name="Saved" component={SavedScreen} />
+    </Tab.Navigator>
+  );
+}
