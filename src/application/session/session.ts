@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { AppAdapters } from '@application/app-adapters';
 import { createHouseholdStore } from '@application/household/household-store';
+import { openMealsStore, type MealsStore } from '@application/meals/meals-store';
 import { openReviewStore, type ReviewStore } from '@application/scan/review-store';
 import { openPersistedStore, type ReadonlyStore } from '@application/storage/persisted-store';
 import type { User } from '@domain/account/auth-service';
@@ -14,6 +15,7 @@ export interface Session extends SessionScope {
   /** Background failures that the user has not dismissed yet. */
   problems: ReadonlyStore<readonly BackgroundProblem[]>;
   dismissProblems(): void;
+  meals: MealsStore;
   review: ReviewStore;
 }
 
@@ -43,6 +45,7 @@ export async function openSession(user: User, adapters: AppAdapters): Promise<Se
     ...scope,
     problems,
     dismissProblems: () => problems.setState([], true),
+    meals: await openMealsStore(scope),
     review: await openReviewStore(scope),
   };
 }

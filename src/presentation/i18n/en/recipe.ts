@@ -1,1 +1,75 @@
-export const recipe = {};
+import type { Appliance, Diet } from '@domain/profile/profile';
+import type { Coverage } from '@domain/recipe/coverage';
+import type { Recipe } from '@domain/recipe/recipe';
+import { terms } from './common';
+import { formatCount } from './format-count';
+import { formatList } from './format-list';
+
+export const recipe = {
+  origins: { ai: 'Made for your kitchen', external: 'Classic recipe', own: 'My recipe' } satisfies Record<
+    Recipe['origin'],
+    string
+  >,
+  unknownMinutes: 'Time unknown',
+  describeMinutes: (minutes: number | null): string => (minutes === null ? '—' : `${minutes} min`),
+  describeAppliances: (appliances: readonly Appliance[]): string =>
+    appliances.map((appliance) => terms.appliances[appliance]).join(', ') || 'No appliance',
+  describeServings: (servings: number): string => `Serves ${servings}`,
+  servings: 'Servings',
+  describeScaling: (servings: number): string => `Scaled from ${formatCount(servings, 'serving')}`,
+  describeStepAmounts: (servings: number): string =>
+    `Any amounts in the steps are for ${formatCount(servings, 'serving')}.`,
+
+  describeCoverage: ({ haveCount, requiredCount }: Coverage): string =>
+    `You have ${haveCount} of ${requiredCount}`,
+  describeMissingCount: (count: number): string => `${count} to buy`,
+  nothingToBuy: 'Nothing to buy',
+  readyHint: "It's all in your kitchen. Time to cook.",
+  describeItemsToCheck: (names: readonly string[]): string => `Just check your ${formatList(names)} first.`,
+
+  groups: { missing: 'Missing', have: 'Have', staples: 'Staples', optional: 'Optional' },
+  staplesHint: 'These always count as in your kitchen.',
+  steps: 'Steps',
+  notInKitchen: 'Not in your kitchen',
+  mayBeShort: 'May be short',
+  pastBestBefore: 'Past best-before',
+  describeItem: (name: string): string => `Your ${name}`,
+  describeStock: (amount: string): string => `you have ${amount}`,
+  describeSubstitute: (name: string): string => `Your ${name} would also work`,
+
+  listStatuses: {
+    listed: 'On your list',
+    checked: 'Checked off your list',
+    'amount-differs': 'On your list for other servings',
+    unrelated: 'On your list for something else',
+  },
+  addToList: 'Add to list',
+  updateList: 'Update list',
+  haveThis: 'I have this',
+  describeRowAction: (action: string, name: string): string => `${action}: ${name}`,
+  addMissing: 'Add missing to shopping list',
+  allListed: "It's all on your shopping list",
+  viewList: 'View list',
+  describeListed: (names: readonly string[]): string =>
+    `${names.length === 1 ? names[0] : formatCount(names.length, 'item')} added to your shopping list`,
+
+  describeBrokenDiets: (diets: readonly Diet[]): string => `Not ${formatList(diets, 'or')}`,
+  conflictTitle: "Doesn't fit your diet",
+  describeConflict: (name: string, diets: readonly Diet[]): string =>
+    `${name}: not ${formatList(diets, 'or')}`,
+  unknownTitle: 'Check the label',
+  describeUnknown: (names: readonly string[], diets: readonly Diet[]): string =>
+    `Rummage can't tell whether ${formatList(names.map((name) => `“${name}”`))} ${names.length === 1 ? 'is' : 'are'} ${formatList(diets)}.`,
+
+  addFavorite: 'Save to favorites',
+  removeFavorite: 'Remove from favorites',
+  favoriteAdded: 'Saved to favorites',
+  favoriteRemoved: 'Removed from favorites',
+  addToPlan: 'Add to plan',
+  cook: 'Cook',
+  edit: 'Edit recipe',
+  delete: 'Delete recipe',
+  notFoundTitle: "This recipe isn't here",
+  notFoundHint: 'It may have been deleted, or it was a suggestion that was never saved.',
+  browseSaved: 'See saved recipes',
+};
