@@ -3,7 +3,7 @@ import { deriveId } from '@domain/household/derive-id';
 import { deleteRow, putRow, type RowChange } from '@domain/household/row-change';
 import type { Recipe } from '@domain/recipe/recipe';
 import { saveRecipeIfAbsent } from '@domain/recipe/saved-recipes';
-import { movePlanShare } from '@domain/shopping/plan-share';
+import { movePlanShare, swapPlanShares } from '@domain/shopping/plan-share';
 import type { PlanEntry } from './plan-entry';
 
 export type PlanPosition = Pick<PlanEntry, 'date' | 'slot'>;
@@ -61,5 +61,17 @@ export function movePlanEntry(
     ...clearPlanEntry(entry),
     putRow('plan', movedEntry),
     ...movePlanShare(shopping, entry, movedEntry),
+  ];
+}
+
+export function swapPlanEntries(
+  { shopping }: Pick<HouseholdRows, 'shopping'>,
+  first: PlanEntry,
+  second: PlanEntry,
+): RowChange[] {
+  return [
+    ...copyPlanEntry(first, second),
+    ...copyPlanEntry(second, first),
+    ...swapPlanShares(shopping, first, second),
   ];
 }

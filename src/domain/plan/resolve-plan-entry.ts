@@ -8,3 +8,9 @@ export function resolvePlanEntry(entry: PlanEntry, recipes: readonly Recipe[]): 
   const recipe = recipes.find(({ id }) => id === entry.recipeId);
   return recipe ? { type: 'recipe', recipe } : { type: 'note', text: entry.note ?? entry.title ?? '' };
 }
+
+/** Returns the recipe's title or the note's text. */
+export function getEntryTitle(entry: PlanEntry, recipes: readonly Recipe[]): string {
+  const content = resolvePlanEntry(entry, recipes);
+  return content.type === 'recipe' ? content.recipe.title : content.text;
+}

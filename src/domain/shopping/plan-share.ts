@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import unionBy from 'lodash/unionBy';
 import type { Amount } from '@domain/amount/amount';
 import type { RowChange } from '@domain/household/row-change';
 import type { PlanEntry } from '@domain/plan/plan-entry';
@@ -44,8 +45,22 @@ export function listShareReductions(rows: ShoppingRows, entry: PlanEntry): Share
     .filter(({ item, remainingAmounts }) => !isEqual(remainingAmounts, listItemAmounts(item)));
 }
 
-export function removePlanShare(rows: ShoppingRows, entry: PlanEntry): RowChange[] {
-  return diffShoppingLists(rows.shopping, subtractShare(rows, entry));
+function getRowKey(change: RowChange): string {
+  return `${change.collection}/${change.type === 'put' ? change.row.id : change.id}`;
+}
+
+/**
+ * Removes the amounts that `entry` contributes to the list. `createPlanChanges` is the edit that removes
+ * `entry` from the plan. It receives the reduced list, because a move can change the same shopping rows.
+ */
+export function removePlanShare<Rows extends ShoppingRows>(
+  rows: Rows,
+  entry: PlanEntry,
+  createPlanChanges: (reducedRows: Rows) => RowChange[] = () => [],
+): RowChange[] {
+  const shopping = subtractShare(rows, entry);
+  const planChanges = createPlanChanges({ ...rows, shopping });
+  return unionBy(planChanges, diffShoppingLists(rows.shopping, shopping), getRowKey);
 }
 
 /** Links the sources of `entry` to `movedEntry`. They replace that slot's sources for the same recipe and food. */
@@ -60,4 +75,19 @@ export function movePlanShare(
     relinkSources(item, isMoved, { planEntryId: movedEntry.id }),
   );
   return diffShoppingLists(linkedItems, updatedItems);
+}
+
+/** Links the sources of each entry to the other entry's slot. No amount changes. */
+export function swapPlanShares(
+  items: readonly ShoppingItem[],
+  first: PlanEntry,
+  second: PlanEntry,
+): RowChange[] {
+  function swapLink(source: ShoppingSource): ShoppingSource {
+    if (isLinkedTo(source, first)) return { ...source, planEntryId: second.id };
+    if (isLinkedTo(source, second)) return { ...source, planEntryId: first.id };
+    return source;
+  }
+  const updatedItems = items.map((item) => ({ ...item, sources: item.sources.map(swapLink) }));
+  return diffShoppingLists(items, updatedItems);
 }
