@@ -1,5 +1,7 @@
+import dropWhile from 'lodash/dropWhile';
 import trimEnd from 'lodash/trimEnd';
 import { findFood } from '@domain/food/find-food';
+import { hasOnlyDescriptors } from './descriptors';
 import { matchAmount, parseAmountText, type TypedAmount } from './match-amount';
 import { matchNumeral } from './match-number';
 import { isUnitText, matchUnit } from './match-unit';
@@ -13,13 +15,15 @@ export interface ExtractedAmount {
 }
 
 const NAME_WITH_LEADING_NUMBER =
-  /^(?:00+ |\d\d\/\d\d |[\d.,]+ ?(?:%|percent\b)|(?:5|five|7|seven)[ -]spice\b|(?:7|seven)[ -]?up\b|(?:1000|one thousand) island|half[ -]?(?:and|&|'?n'?)[ -]?half|half[ -]fat|quarter[ -]pounder|\w+[ -](?:minute|grain|year)[ -]\w|(?:[3-5]|three|four|five) (?:cheese (?:pizza|blend|sauce|ravioli|tortellini)|bean (?:salad|chill?i|soup|mix))\b|(?:3|three) musketeers)/i;
+  /^(?:00+ |\d\d\/\d\d |[\d.,]+ ?(?:%|percent\b)|(?:5|five|7|seven)[ -]spice\b|(?:7|seven)[ -]?up\b|(?:1000|one thousand) island|half[ -]?(?:and|&|'?n'?)[ -]?half|half[ -]fat|quarter[ -]pounder|\w+[ -](?:minute(?! steak)|grain|year)[ -]\w|(?:[3-5]|three|four|five) (?:cheese (?:pizza|blend|sauce|ravioli|tortellini)|bean (?:salad|chill?i|soup|mix))\b|(?:3|three) musketeers)/i;
 const NAME_WITH_TRAILING_NUMBER =
-  /(?:\b(?:type|tipo|no\.?|nr\.?|number|size|grade|stage|vitamin|omega|heinz)[ -]\d+| 00+| \d\d\/\d\d|half (?:and|&|'?n'?) half)$/i;
+  /(?:\b(?:type|tipo|no\.?|nr\.?|number|size|grade|stage|vitamin|omega|heinz)[ -]\d+| 00+| \d\d\/\d\d| half| quarters?)$/i;
 const VAGUE_AMOUNT =
-  /^(?:a few|few|some|several|a little(?! gem)(?: bit)?|a bit|a touch|a lot|lots|plenty)(?: of)? /i;
+  /^(?:a few|few|some|several|a little(?! gem)(?: bit)?|a bit|a touch|(?:a )?sprinkle(?= of)|a lot|lots|plenty)(?: of)? /i;
 const CITRUS_PART =
   /^(?:the )?(?:(?:finely |freshly )?(?:grated|squeezed) )?(?:juice|zest|rind)(?: (?:and|&) (?:juice|zest))? (?:of|from) /i;
+// Excludes abbreviations of one or two letters, and "gram flour".
+const IMPLICIT_UNIT_START = /^(?!gram )[a-z]{3}/i;
 const NAME_PREFIX = /^\s*(?:of )?(?:an? |the )?/i;
 const WORD_BOUNDARY = /^(?:$|[\s,;:|(])/;
 const TRAILING_AMOUNT_START = /(?<=[ (=])|(?<=[a-z]-?)(?=[\d×])/gi;
@@ -76,7 +80,7 @@ function extractLeadingAmount(line: string): ExtractedAmount | null {
 
 /** Reads a unit without a number as one of that unit: "bunch of mint", "dozen eggs". */
 function extractImplicitAmount(line: string): ExtractedAmount | null {
-  const match = /^[a-z]{3}/i.test(line) ? matchAmount(`1 ${line}`) : null;
+  const match = IMPLICIT_UNIT_START.test(line) ? matchAmount(`1 ${line}`) : null;
   if (!match?.value.conversion || !match.rest.startsWith(' ')) return null;
   if (!/^ of /i.test(match.rest) && !startsWithKnownFood(match.rest)) return null;
   return { amount: match.value, clauses: splitNameClauses(match.rest) };
@@ -88,15 +92,17 @@ function isNumberInName(text: string, index: number, { quantity, conversion }: T
   const amountText = text.slice(index);
   if (NAME_WITH_LEADING_NUMBER.test(amountText)) return true;
   if (conversion || MULTIPLIER.test(amountText)) return false;
-  if (NAME_WITH_TRAILING_NUMBER.test(text)) return true;
+  if (NAME_WITH_TRAILING_NUMBER.test(name + amountText.split(' ')[0])) return true;
   const isSeparateNumeral = name.endsWith(' ') && matchNumeral(amountText) !== null;
   return !findFood(name) && (!isSeparateNumeral || quantity >= MIN_PRODUCT_NUMBER);
 }
 
 /** Reads an amount that follows the name in the same clause: "milk 1,5 l", "eggs x6". */
 function extractTrailingAmount(line: string): ExtractedAmount | null {
-  const [firstClause, ...otherClauses] = splitClauses(line);
-  const text = firstClause?.text ?? '';
+  const [nameClause, ...otherClauses] = dropWhile(splitClauses(line), (clause) =>
+    hasOnlyDescriptors(clause.text),
+  );
+  const text = nameClause?.text ?? '';
   for (const { index } of text.matchAll(TRAILING_AMOUNT_START)) {
     const match = matchAmount(text.slice(index));
     if (!match || isNumberInName(text, index, match.value)) continue;
@@ -129,8 +135,8 @@ export function extractAmount(line: string): ExtractedAmount {
     extractCellAmount(line) ??
     extractVagueAmount(line) ??
     extractLeadingAmount(line) ??
-    extractImplicitAmount(line) ??
     extractTrailingAmount(line) ??
+    extractImplicitAmount(line) ??
     extractClauseAmount(line) ?? { amount: null, clauses: splitClauses(line) }
   );
 }

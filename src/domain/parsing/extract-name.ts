@@ -7,10 +7,9 @@ import type { Clause } from './split-clauses';
 
 // Products that are sold prepared, so that the preparation is a part of the name.
 const PREPARED_PRODUCT =
-  /^(?:minced (?:beef|pork|lamb|chicken|turkey|veal|meat)|crushed (?:red pepper|chil|ice)|shredded (?:wheat|coconut)|seeded (?:bread|loaf|roll|bun))/i;
+  /^(?:mashed potato|minced (?:beef|pork|lamb|chicken|turkey|veal|meat)|crushed (?:tomato|pineapple|red pepper|chil|ice)|shredded (?:wheat|coconut)|seeded (?:bread|loaf|roll|bun))/i;
 // A product when it is measured ("400 g chopped tomatoes"), a preparation when counted ("2 chopped tomatoes").
-const MEASURED_PRODUCT =
-  /^(?:(?:chopped|diced|crushed|peeled) (?:plum )?tomatoes|crushed pineapple|mashed potato)/i;
+const MEASURED_PRODUCT = /^(?:chopped|diced|peeled) (?:plum )?tomatoes/i;
 const ACRONYM_IN_MIXED_CASE = /[A-Z]{2}.*[a-z]|[a-z].*[A-Z]{2}/;
 const TRAILING_PUNCTUATION = ' .,;:*-–—';
 
@@ -46,7 +45,7 @@ function applyClause(name: string, { text, source, isBracketed }: Clause): strin
 
 /**
  * Builds the singular name from the clauses of a line whose amount has been removed.
- * `isCounted` is true when that amount is a number of pieces.
+ * `isCounted` is true when the line starts with a number that has no unit.
  */
 export function extractName(clauses: Clause[], isCounted: boolean): string {
   const nameIndex = clauses.findIndex(({ text, isBracketed }) => !isBracketed && !hasOnlyDescriptors(text));

@@ -16,7 +16,7 @@ interface Measure extends TypedAmount {
 const PIECES: UnitConversion = { id: 'portion', unit: 'pcs', factor: 1 };
 
 const AMOUNT_PREFIX =
-  /^(?:(?:about|around|roughly|approximately|approx\.?|ca\.|at least|up to|scant|heaped|heaping|(?:a )?(?:generous|good)|qty:?) |[~≈] ?|[x×*] ?(?=\d))/i;
+  /^(?:(?:about|around|roughly|approximately|approx\.?|ca\.|at least|up to|scant|heaped|heaping|(?:a )?(?:generous|good)(?! [a-z])|qty:?) |[~≈] ?|[x×*] ?(?=\d))/i;
 const ARTICLE = /^an? /i;
 const COUPLE = /^(?:a )?(?:couple|pair)\b/i;
 const DOZEN = /^(?: of)?(?: a)?[ -]?(?:dozens?|doz|dz)\b\.?/i;
@@ -86,7 +86,8 @@ function matchFullMeasure(text: string): PrefixMatch<Measure> | null {
 /** Skips the "bag" of "500 g bag of rice". A final word is the name, as in "1 tsp cloves". */
 function skipContainer(text: string): string {
   const container = matchUnit(text.replace(PARENTHESIZED_SIZE, '').trimStart());
-  return container && /^ [a-z]/i.test(container.rest) ? container.rest : text;
+  if (!container || isMassOrVolume(container.value)) return text;
+  return /^ [a-z]/i.test(container.rest) ? container.rest : text;
 }
 
 /** Matches a count of items that each have a size: "2 x 400 g cans", "1 (14 oz) can", "2 x 500 g". */
@@ -102,7 +103,7 @@ function matchSizedCount(count: PrefixMatch<number>): PrefixMatch<TypedAmount> |
   if (size && isMassOrVolume(size.value.conversion) && MULTIPLIER.test(count.rest)) {
     return { value: { ...size.value, quantity: count.value * roundConverted(size.value) }, rest };
   }
-  return { value: { quantity: count.value, conversion: PIECES }, rest };
+  return { value: { quantity: count.value, conversion: null }, rest };
 }
 
 function matchPieceCount(text: string): PrefixMatch<TypedAmount> | null {

@@ -47,9 +47,10 @@ const NUMERAL_FORMS = [
   `${DIGIT}+(?: and | & |[ -])${SLASH_FRACTION}`,
   FRACTION_GLYPH,
   SLASH_FRACTION,
-  // A space is a thousands separator only before a zero: "2 400 g cans" is two numbers.
-  `\\d+ 0\\d\\d(?!\\d)`,
-  `[.,]?${DIGIT}+(?:[.,٫٬'’]${DIGIT}+)*`,
+  // A space groups thousands only before a zero or in a final amount: "2 400 g cans" is two numbers.
+  '\\d+ 0\\d\\d(?!\\d)',
+  '\\d \\d{3}(?= ?(?:g|ml)?$)',
+  `[.,]?${DIGIT}+(?:[.,٫．٬'’]${DIGIT}+)*`,
 ];
 const NUMERAL = new RegExp(`^(?:${NUMERAL_FORMS.join('|')})`, 'iu');
 const COMMA_GROUPED_NUMERAL = /^[1-9]\d{0,2}(?:,\d{3})+(?:\.\d+)?$/;
@@ -65,8 +66,8 @@ const RANGE_SEPARATOR = /^(?:-? to | or | ?[-–—~] ?)/i;
 function convertNumeral(numeral: string): number {
   const asciiNumeral = normalizeDigits(numeral)
     .replace(/ and | & |-/i, ' ')
-    .replace(/[٬'’]| (?=0\d\d$)/g, '')
-    .replace('٫', '.')
+    .replace(/[٬'’]| (?=\d{3}$)/g, '')
+    .replace(/[٫．]/, '.')
     .replace('∕', '/');
   const hasDecimalComma = asciiNumeral.includes(',') && !COMMA_GROUPED_NUMERAL.test(asciiNumeral);
   if (hasDecimalComma && !DECIMAL_COMMA_NUMERAL.test(asciiNumeral)) return NaN;

@@ -32,15 +32,14 @@ const CONTAINER_SPELLINGS = `pack packs packet packets package packages pk pks p
   tin tins jar jars bottle bottles btl box boxes bag bags bunch bunches carton cartons tub tubs pot pots
   container containers sachet sachets envelope envelopes pouch pouches punnet punnets tube tubes tray trays
   block blocks sack sacks case cases bundle bundles`;
-const PORTION_SPELLINGS = `piece pieces pc pcs pce ea each ct count unit units clove cloves slice slices
+const PORTION_SPELLINGS = `piece pieces pc pcs pce ea each ct nos count unit units clove cloves slice slices
   stalk stalks rib ribs sprig sprigs head heads bulb bulbs ear ears rasher rashers strip strips sheet sheets
   loaf loaves bar bars ball balls cube cubes roll rolls scoop scoops`;
 const UNMEASURED_SPELLINGS = `pinch pinches dash dashes splash splashes drop drops handful handfuls knob knobs
-  drizzle sprinkle sprinkling squeeze dollop dollops glug glugs inch inches " ” cm mm`;
+  drizzle sprinkling squeeze dollop dollops glug glugs inch inches " ” cm mm`;
 
 function createMeasureEntries(id: string, unit: Unit, spellings: string[]): [string, UnitConversion][] {
   const definition = unitsOfMeasure[id];
-  // convertUnit rounds to six decimals, which is exact enough for every pair in MEASURES.
   const factor = convertUnit(1, id, unit);
   if (!definition || factor === null) throw new Error(`parse-ingredient cannot convert "${id}" to "${unit}"`);
   const allSpellings = [
@@ -62,6 +61,7 @@ const CONVERSIONS = new Map([
     createMeasureEntries(id, unit, spellings),
   ),
   ...createEntries(CENTILITER_SPELLINGS, { id: 'centiliter', unit: 'ml', factor: 10 }),
+  ...createEntries('dessertspoon dessertspoons dsp', { id: 'dessertspoon', unit: 'tsp', factor: 2 }),
   ...createEntries(CONTAINER_SPELLINGS, { id: 'container', unit: 'pack', factor: 1 }),
   ...createEntries(PORTION_SPELLINGS, { id: 'portion', unit: 'pcs', factor: 1 }),
   ...createEntries('stick sticks', { id: 'stick', unit: 'pcs', factor: 1 }),
@@ -76,7 +76,7 @@ const UNIT_PATTERNS = [
   /^([a-zℓ]+|["”])(?:\(s\))?\.?(?=$|[\s,;:|/+()]|[-–]?\d)/i,
 ];
 const NAME_WITH_UNIT_WORD =
-  /^(?:bottle gourd|cube steak|cup noodle|cup a soup|pot noodle|pot roast|pot sticker|pound cake|pack cho[iy]|tin foil|t bone|rib eye|rib roast|strip steak|strip loin|drop scone|head cheese)/i;
+  /^(?:bottle gourd|cube steak|cup noodle|cup a soup|pot noodle|pot barley|pot pie|pot roast|pot sticker|pound cake|pack cho[iy]|tin foil|t bone|rib eye|rib roast|strip steak|strip loin|drop scone|head cheese)/i;
 
 /** The exact spelling is looked up first, because "T" is a tablespoon and "t" a teaspoon. */
 function findConversion(spelling: string): UnitConversion | undefined {

@@ -10,7 +10,7 @@ const CHECKBOX = /\[ ?[x✓]? ?\]|\([ x]\)|[▢☐☑☒□■◻◽⬜✓✔✅
 const BULLET = /[•◦‣⁃∙·●○▪▫◆◇►▶➤➢→★\uf0a7\uf0b7]\ufe0f?|[-–—]|\*(?!\*)|[+>](?=\s)|o(?=\t)/;
 const LEADING_BULLETS = new RegExp(`^(?:(?:${CHECKBOX.source}|${BULLET.source})\\s*)+`, 'i');
 const MARKDOWN_BOLD = /\*\*([^*]+)\*\*/g;
-const HORIZONTAL_RULE = /^[-–—_=*~|:.,;"\s]*$/;
+const FORMATTING_LINE = /^(?:[-–—_=*~|:.,;"\s]*|```\w*)$/;
 
 export function isTextTooLong(text: string): boolean {
   return countCharacters(text) > LIMITS.pastedTextLength;
@@ -24,12 +24,12 @@ export function normalizeLine(text: string): string {
     .trim();
 }
 
-/** Returns normalized lines. A horizontal rule or an empty table row becomes an empty string. */
+/** Returns normalized lines. A horizontal rule, a code fence or an empty table row becomes blank. */
 export function splitLines(text: string): string[] {
   return text
     .split(LINE_BREAK)
     .map(normalizeLine)
-    .map((line) => (HORIZONTAL_RULE.test(line) ? '' : line));
+    .map((line) => (FORMATTING_LINE.test(line) ? '' : line));
 }
 
 export function stripBullets(line: string): string {

@@ -1,7 +1,7 @@
 import trim from 'lodash/trim';
 import { findFood } from '@domain/food/find-food';
 import { countLeadingDescriptors, hasOnlyDescriptors, isUnambiguousDescriptor } from './descriptors';
-import { parseAmountText } from './match-amount';
+import { matchAmount } from './match-amount';
 import { isUnitText } from './match-unit';
 import { normalizeLine } from './normalize-text';
 
@@ -11,9 +11,12 @@ const LEADING_PUNCTUATION = /^(?:\(\)|\[\]|[\s:,–—-])+/;
 const NOTE_START =
   /^(?:any|as|at|but|cut|depending|e\.?g|for|from|ideally|if|in|into|just|left|like|(?:more|extra) (?:for|to|as|if)|not|note|on|or|plus|preferably|room|see|such|to|with|without)\b(?!-)/i;
 const NOTE_END =
-  /\b(?:(?!\w*eed$)[a-z]{3,}ed|only|off|on|in|out|aside|dry|fine|thin|thick|lengthwise|lengthways|crosswise|each|total|temp|temperature|best|works|too|[a-z]{4,}ly)$/i;
+  /\b(?:(?!\w*eed$)[a-z]{3,}ed|only|off|on|in|out|aside|dry|fine|thin|thick|lengthwise|lengthways|crosswise|each|total|temp|temperature|best|works|too|(?:coarse|diagonal|fine|light|rough|slight|thick|thin|thorough)ly)$/i;
+// A past participle that no noun follows: "soaked overnight", "pressed for 20 minutes".
+const PARTICIPLE_PHRASE =
+  /^(?:(?:\w+ly|\w+ed and|ends|fronds|half|leaves|liquid|seeds|skins?|stalks|stems|tops) )?(?:[a-z]{3,}ed|broken|brought|kept|made|split) (?:according|apart|as|at|briefly|for|from|in|like|on|over|overnight|per|through|to|under|until|up|with)\b/i;
 const NOTE_WORD =
-  /^(?:zest and juice|juice and zest|zest|soft|organic|raw|yes|no|true|false|fridge|freezer|pantry|counter)$/i;
+  /^(?:zest and juice|juice and zest|zest|(?:a )?few|a little|some|hot|soft|organic|raw|yes|no|true|false|fridge|freezer|pantry|counter)$/i;
 const PRICE_OR_DATE = /^(?:[$£€₹] ?[\d.,]+|[\d.,]+ ?[$£€₹]|\d{1,4}[-/.]\d\d?[-/.]\d{1,4})$/;
 const INLINE_NOTE_START =
   /^(?:(?:or )?(?:more |less )?to (?:taste|serve|garnish|finish|decorate|season|drizzle|dust|cover|coat|fry)|for (?:the |\w+ing\b|garnish|decoration)|as (?:needed|required|desired|per taste)|if (?:needed|necessary|required)|plus (?:more|extra|a little)|(?:at )?room temp|such as |cut (?:in|into|up)\b|broken into |of (?:your )?choice)/i;
@@ -31,7 +34,7 @@ export function stripOptionalMarker(text: string): string {
 export function isQualifier(clause: string, name: string): boolean {
   if (QUALIFIER.test(clause)) return true;
   const qualifiedFood = findFood(`${clause} ${name}`);
-  if (!qualifiedFood) return false;
+  if (!qualifiedFood || clause.includes(' and ')) return false;
   return qualifiedFood.name !== findFood(name)?.name || (!findFood(clause) && !isNote(clause));
 }
 
@@ -41,7 +44,9 @@ export function isNote(text: string): boolean {
   if (clause === '' || NOTE_START.test(clause)) return true;
   if (NOTE_WORD.test(clause) || PRICE_OR_DATE.test(clause) || hasOnlyDescriptors(clause)) return true;
   if (findFood(clause)) return false;
-  if (parseAmountText(clause) || isUnitText(clause)) return true;
+  if (isUnitText(clause) || PARTICIPLE_PHRASE.test(clause)) return true;
+  const amount = matchAmount(clause);
+  if (amount) return isNote(amount.rest);
   const words = clause.split(' ');
   const remainder = words.slice(countLeadingDescriptors(words)).join(' ');
   return NOTE_START.test(remainder) || NOTE_END.test(remainder) || / (?:cut|into) /i.test(clause);

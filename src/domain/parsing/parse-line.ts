@@ -5,7 +5,7 @@ import { LIMITS } from '@domain/validation/limits';
 import { cleanLine } from './clean-line';
 import { extractAmount } from './extract-amount';
 import { extractName } from './extract-name';
-import type { TypedAmount } from './match-amount';
+import { matchAmount, type TypedAmount } from './match-amount';
 import { stripOptionalMarker } from './notes';
 import { validateQuantity, type QuantityProblem } from './parse-quantity';
 
@@ -44,7 +44,8 @@ export function parseLine(text: string): Result<ParsedLine, LineProblem> {
   if (line.length > MAX_ITEM_LENGTH) return createFailure('name-too-long');
   const itemText = stripOptionalMarker(line);
   const { amount, clauses } = extractAmount(itemText);
-  const name = extractName(clauses, amount?.conversion === null);
+  const isCounted = matchAmount(itemText)?.value.conversion === null;
+  const name = extractName(clauses, isCounted);
   const parsedAmount = resolveAmount(amount, name);
   if (name === '') return createFailure('no-name');
   if (countCharacters(name) > LIMITS.nameLength) return createFailure('name-too-long');

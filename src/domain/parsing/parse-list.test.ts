@@ -22,6 +22,7 @@ describe('parseList', () => {
     '## Base',
     'DAIRY',
     '-----',
+    '```csv',
   ])('skips the heading %j', (heading) => {
     expect(parseTexts(`${heading}\nmilk`)).toEqual(['milk']);
   });
@@ -61,6 +62,8 @@ describe('parseList', () => {
     '2 boneless, skinless chicken thighs',
     '2 carrots, peeled and cut into sticks',
     'parsley, leaves picked',
+    '1 lb beef, 85% lean',
+    '2 lemons, zest and juice',
     'herbs (mint and dill, or basil)',
     'M&amp;M',
   ])('keeps %j as one item', (line) => {

@@ -1,6 +1,7 @@
 import dropWhile from 'lodash/dropWhile';
 import findLast from 'lodash/findLast';
 import { createFailure, createSuccess, type Result } from '@core/result';
+import { findFood } from '@domain/food/find-food';
 import { titleSchema } from '@domain/validation/field-schemas';
 import { cleanLine } from './clean-line';
 import { flattenTables } from './flatten-tables';
@@ -42,7 +43,7 @@ function isFirstStep(line: string, ingredientLines: string[]): boolean {
   return isInstructionLine(line) || (FIRST_LIST_NUMBER.test(line) && isItemText(precedingLine));
 }
 
-/** A food name in the first line is the title only when it is set apart: "Hummus", then a blank line. */
+/** A food name in the first line is the title only when it is a dish, or is set apart from the list. */
 function findTitle(firstLine: string, secondLine: string, hasIngredientsHeading: boolean): string | null {
   const isStructural = isListHeading(firstLine) || isMethodHeading(firstLine) || isMetadataLine(firstLine);
   if (isStructural || stripBullets(firstLine) !== firstLine) return null;
@@ -51,7 +52,9 @@ function findTitle(firstLine: string, secondLine: string, hasIngredientsHeading:
   if (hasIngredientsHeading) return title;
   if (isInstructionLine(firstLine)) return null;
   const isSetApart = secondLine === '' || isMetadataLine(secondLine) || firstLine.startsWith('#');
-  return !isItemText(title) || (isSetApart && !/\d/.test(title)) ? title : null;
+  if (!isItemText(title)) return title;
+  const isDish = findFood(title)?.category === 'prepared';
+  return (isSetApart || isDish) && !/\d/.test(title) ? title : null;
 }
 
 /** Assigns each line to a section by the headings. Where a heading is absent, the wording decides. */

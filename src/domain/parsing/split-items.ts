@@ -14,6 +14,8 @@ const CONJUNCTION = / (?:and|&|\+) (?!(?:a|one) half\b)(?!(?<=\d (?:and|&) )(?:\
 // Dictation puts nothing but a space between two items: "2 eggs 3 lemons".
 const SPACE_BEFORE_NUMBER = /(?<=[a-z]{2})(?<!and) (?=\d)/;
 const ITEM_BOUNDARY = new RegExp(`(${CONJUNCTION.source}|${SPACE_BEFORE_NUMBER.source})`, 'i');
+/** Bounds the parsing time, because each boundary parses the text before it again. */
+const MAX_BOUNDARY_COUNT = 12;
 const DISH_NAME =
   /\b(?:mac(?:aroni)? (?:and|&) cheese|fish (?:and|&) chips|pork (?:and|&) beans|cookies? (?:and|&) cream|(?:salt (?:and|&) (?:vinegar|pepper)|cheese (?:and|&) onion|sour cream (?:and|&) (?:onion|chive)) (?:crisps|chips))/i;
 
@@ -29,9 +31,9 @@ function startsNewItem(clause: Clause, nameText: string): boolean {
   if (!ITEM_DELIMITER.test(clause.source)) return false;
   const text = clause.text.replace(LEADING_CONJUNCTION, '');
   if (findFood(text)) return !isNote(text);
+  if (isQualifier(text, nameText)) return false;
   const amount = matchAmount(text);
-  if (amount) return !isNote(stripInlineNote(amount.rest.trim()));
-  return !isNote(text) && !isQualifier(text, nameText);
+  return !isNote(amount ? stripInlineNote(amount.rest.trim()) : text);
 }
 
 function splitAtDelimiters(line: string): string[] {
@@ -60,6 +62,8 @@ function areSeparateItems(leftText: string, separator: string, rightText: string
   const hasTwoFoods = Boolean(findFood(left.value.name) && findFood(right.value.name));
   if (separator === ' ') return hasTwoAmounts && hasTwoFoods;
   if (hasTwoAmounts || matchAmount(rightText)) return !isNote(right.value.name);
+  // The conjunction of "2 lemons, zest and juice" is inside a note.
+  if (leftText.includes(', ')) return false;
   const combinedName = left.value.name + separator + rightText;
   return hasTwoFoods && !DISH_NAME.test(combinedName) && !findFood(combinedName);
 }
@@ -68,9 +72,11 @@ function splitAtConjunctions(text: string): string[] {
   if (text.length > MAX_ITEM_LENGTH) return [text];
   // The capture group makes split alternate between a separator and the text after it.
   const [firstPart = '', ...otherParts] = text.split(ITEM_BOUNDARY);
+  const boundaries = chunk(otherParts, 2);
+  if (boundaries.length > MAX_BOUNDARY_COUNT) return [text];
   const items: string[] = [];
   let currentItem = firstPart;
-  for (const [separator = '', part = ''] of chunk(otherParts, 2)) {
+  for (const [separator = '', part = ''] of boundaries) {
     if (areSeparateItems(currentItem, separator, part)) {
       items.push(currentItem);
       currentItem = part;
