@@ -72,6 +72,10 @@ function buildFoods(definitions: FoodDefinitions, inheritedFacts: FoodFacts, par
   });
 }
 
-export const listFoods = once((): readonly Food[] =>
-  FOOD_GROUPS.flatMap(({ defaults, foods }) => buildFoods(foods, defaults, null)),
-);
+function buildGroup({ defaults, provides, foods }: FoodGroup): Food[] {
+  const groupFoods = buildFoods(foods, defaults, null);
+  if (provides === undefined) return groupFoods;
+  return groupFoods.map((food) => ({ ...food, provides: [...food.provides, ...splitList(provides)] }));
+}
+
+export const listFoods = once((): readonly Food[] => FOOD_GROUPS.flatMap(buildGroup));

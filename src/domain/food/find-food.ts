@@ -1,32 +1,42 @@
-import { applyQualifier, extractQualifiers } from './apply-qualifier';
-import { DESCRIPTOR_PHRASES, USAGE_NOTE } from './data/descriptors';
+import { applyQualifiers, removeQualifiers } from './apply-qualifiers';
+import { CUTTING_NOTE, DESCRIPTOR_PHRASES, USAGE_NOTE } from './data/descriptors';
 import type { Food } from './food';
 import { lookUpTerm } from './food-index';
 import { singularizeWord } from './inflect-word';
-import { isDescriptor } from './is-descriptor';
+import { isLeadingDescriptor, isTrailingDescriptor } from './is-descriptor';
 import { memoizeByName } from './memoize-by-name';
+import { resolveCompound } from './resolve-compound';
 import { tokenizeName } from './tokenize-name';
 
 const MAX_TERM_WORD_COUNT = 5;
-const NAME_WITH_SUFFIX = /^([^,(]+)[,(](.+)$/;
+const NAME_WITH_SUFFIX = /^(.+?)(?:[,(]| of )(.+)$/i;
+const DESCRIPTOR_PHRASE = new RegExp(`\\b(${DESCRIPTOR_PHRASES.join('|')})\\b`, 'g');
+/** "Pepper" alone is the spice, but a pepper that has a size or is cut is the vegetable. */
+const VEGETABLE_PEPPER =
+  /\b(large|medium|small|sliced|diced|chopped) pepper$|^pepper (\w+ly )?(sliced|diced|chopped|deseeded)\b/;
 
-/** Returns null unless every word in `modifiers` is a qualifier or a descriptor of the food. */
-function applyModifiers(food: Food, modifiers: readonly string[]): Food | null {
-  const { qualifiers, otherWords } = extractQualifiers(modifiers);
-  if (!otherWords.every((word) => isDescriptor(singularizeWord(word), food))) return null;
-  return qualifiers.reduceRight<Food | null>(
-    (variant, qualifier) => variant && applyQualifier(variant, qualifier),
-    food,
-  );
+/** Returns null unless each of the surrounding words is a qualifier or a descriptor of the food. */
+function applyModifiers(
+  food: Food,
+  leadingWords: readonly string[],
+  trailingWords: readonly string[],
+): Food | null {
+  const hasOnlyModifiers =
+    removeQualifiers(leadingWords).every((word) => isLeadingDescriptor(word, food)) &&
+    removeQualifiers(trailingWords).every((word) => isTrailingDescriptor(word, food));
+  return hasOnlyModifiers ? applyQualifiers(food, [...leadingWords, ...trailingWords]) : null;
 }
 
 /** Finds the longest term that accounts, together with its modifiers, for all the words. */
-function resolveWords(words: readonly string[]): Food | null {
+function resolveWords(
+  words: readonly string[],
+  resolveTerm: (term: readonly string[]) => Food | null,
+): Food | null {
   for (let length = Math.min(words.length, MAX_TERM_WORD_COUNT); length > 0; length--) {
     for (let start = words.length - length; start >= 0; start--) {
       const end = start + length;
-      const baseFood = lookUpTerm(words.slice(start, end));
-      const food = baseFood && applyModifiers(baseFood, [...words.slice(0, start), ...words.slice(end)]);
+      const baseFood = resolveTerm(words.slice(start, end));
+      const food = baseFood && applyModifiers(baseFood, words.slice(0, start), words.slice(end));
       if (food) return food;
     }
   }
@@ -34,14 +44,22 @@ function resolveWords(words: readonly string[]): Food | null {
 }
 
 function resolveName(name: string): Food | null {
-  const words = tokenizeName(name);
-  return (
-    lookUpTerm(words) ??
-    resolveWords(tokenizeName(words.join(' ').replace(USAGE_NOTE, '').replace(DESCRIPTOR_PHRASES, '')))
+  const allWords = tokenizeName(name);
+  const listedFood = lookUpTerm(allWords);
+  if (listedFood) return listedFood;
+
+  const words = tokenizeName(
+    allWords
+      .join(' ')
+      .replace(USAGE_NOTE, '')
+      .replace(DESCRIPTOR_PHRASE, '')
+      .replace(CUTTING_NOTE, '')
+      .replace(VEGETABLE_PEPPER, 'bell pepper'),
   );
+  return resolveWords(words, lookUpTerm) ?? resolveWords(words, resolveCompound);
 }
 
-/** Resolves an inverted name, "milk, almond", or a name with its synonym, "eggplant (aubergine)". */
+/** Resolves an inverted name ("milk, almond", "loin of pork") or a name followed by its synonym. */
 function resolveSuffixedName(name: string): Food | null {
   const [, head, suffix] = NAME_WITH_SUFFIX.exec(name.trim()) ?? [];
   if (head === undefined || suffix === undefined) return null;

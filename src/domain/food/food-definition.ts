@@ -27,5 +27,7 @@ export type FoodDefinitions = Record<string, FoodDefinition>;
 
 export interface FoodGroup {
   defaults: FoodFacts;
+  /** Generic ingredients, such as "fruit", that every food of the group supplies. */
+  provides?: string;
   foods: FoodDefinitions;
 }

@@ -4,9 +4,9 @@ import type { Food } from './food';
 import { singularizeWord } from './inflect-word';
 import { tokenizeName } from './tokenize-name';
 
-/** Keys have no spaces, so that "bread crumbs" and "breadcrumbs" are one term. */
+/** The singular key has no spaces, so that "bread crumbs" and "breadcrumbs" are one term. */
 function createKeys(words: readonly string[]): { exactKey: string; singularKey: string } {
-  return { exactKey: words.join(''), singularKey: words.map(singularizeWord).join('') };
+  return { exactKey: words.join(' '), singularKey: words.map(singularizeWord).join('') };
 }
 
 const getTermIndex = once((): Map<string, Food> => {
@@ -29,12 +29,12 @@ export function lookUpTerm(words: readonly string[]): Food | null {
 
 const getNameIndex = once(() => new Map(listFoods().map((food) => [food.name, food])));
 
-export function isCatalogName(name: string): boolean {
-  return getNameIndex().has(name);
+export function getCatalogFood(canonicalName: string): Food | null {
+  return getNameIndex().get(canonicalName) ?? null;
 }
 
 /** Returns the food followed by its ancestors, nearest first. */
 export function listLineage(food: Food): Food[] {
-  const parent = food.parent === null ? undefined : getNameIndex().get(food.parent);
+  const parent = food.parent === null ? null : getCatalogFood(food.parent);
   return parent ? [food, ...listLineage(parent)] : [food];
 }

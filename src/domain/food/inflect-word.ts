@@ -2,7 +2,8 @@ import { splitList } from './split-list';
 
 const INVARIANT_WORDS = new Set(
   splitList(`molasses, grits, bitters, schnapps, calvados, brussels, pastis, cassis, haggis, anis, chablis, coulis,
-    pois, maris, ras, cos, gras, frais, sauternes, clafoutis, propolis, speculoos, series, species`),
+    pois, maris, ras, cos, gras, frais, sauternes, clafoutis, propolis, speculoos, series, species, rooibos,
+    physalis, boerewors, aminos, solids, woods`),
 );
 
 const IRREGULAR_PLURALS = new Map<string, string>([
@@ -14,6 +15,7 @@ const IRREGULAR_PLURALS = new Map<string, string>([
   ['goose', 'geese'],
   ['chili', 'chilies'],
   ['chilli', 'chillies'],
+  ['nopal', 'nopales'],
   ['octopus', 'octopuses'],
   ...splitList('tomato, potato, mango').map((word): [string, string] => [word, `${word}es`]),
   // These take a plain "s", but the suffix rules would cut too much from their plurals.
@@ -43,7 +45,7 @@ export function singularizeWord(word: string): string {
 export function pluralizeWord(word: string): string {
   const irregularPlural = IRREGULAR_PLURALS.get(word);
   if (irregularPlural) return irregularPlural;
-  if (INVARIANT_WORDS.has(word)) return word;
+  if (INVARIANT_WORDS.has(word) || word.endsWith('z')) return word;
   if (/[^aeiou]y$/.test(word)) return `${word.slice(0, -1)}ies`;
   return /(ch|sh|s|x)$/.test(word) ? `${word}es` : `${word}s`;
 }

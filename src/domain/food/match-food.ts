@@ -1,14 +1,14 @@
 import difference from 'lodash/difference';
 import uniq from 'lodash/uniq';
 import type { Diet } from '@domain/profile/profile';
-import { QUALIFIERS } from './data/qualifiers';
 import { findFood } from './find-food';
 import { listLineage } from './food-index';
+import { listAcceptedNames } from './list-accepted-names';
 import { listSubstitutes } from './list-substitutes';
 import { memoizeByName } from './memoize-by-name';
 import { normalizeName } from './normalize-name';
 import { splitAlternatives } from './split-alternatives';
-import { findStaples } from './staples';
+import { findCombinedFoods, isStapleFood } from './staples';
 
 export interface FoodMatcher<Item> {
   /** Returns the items that count as the ingredient: the same food first, then its kinds. */
@@ -19,13 +19,12 @@ export interface FoodMatcher<Item> {
 
 const FRESH_INGREDIENT = /\bfresh\b(?!.*\b(or|ground)\b)/i;
 const PRESERVED_FOOD = /^(dried|canned|ground|frozen) /;
-const OPTIONAL_PREFIXES = QUALIFIERS.filter(({ acceptsBaseFood }) => acceptsBaseFood).map(
-  ({ name }) => `${name} `,
-);
 
 /** Staples are plain salt, black pepper, water and plain cooking oil. */
 export const isStaple = memoizeByName((name): boolean =>
-  splitAlternatives(name).some((alternative) => findStaples(alternative).length > 0),
+  splitAlternatives(name)
+    .map(findCombinedFoods)
+    .some((foods) => foods.length > 0 && foods.every(isStapleFood)),
 );
 
 /** True when `name` is the food `ancestorName` itself or one of its kinds, at any depth. */
@@ -35,26 +34,21 @@ export function isKindOf(name: string, ancestorName: string): boolean {
   return lineageNames.includes(normalizeName(ancestorName));
 }
 
-/** A recipe that asks for frozen spinach or cooked rice is also served by spinach or rice. */
-function listAcceptedNames(normalizedName: string): string[] {
-  const prefix = OPTIONAL_PREFIXES.find((candidate) => normalizedName.startsWith(candidate));
-  const baseFood = prefix === undefined ? null : findFood(normalizedName.slice(prefix.length));
-  const isSameCategory = baseFood !== null && baseFood.category === findFood(normalizedName)?.category;
-  return isSameCategory ? [normalizedName, baseFood.name] : [normalizedName];
-}
-
-const listIngredientKeys = memoizeByName((ingredientName): string[] =>
-  uniq([...splitAlternatives(ingredientName), ingredientName].map(normalizeName).flatMap(listAcceptedNames)),
-);
-
 function suitsDiets(name: string, diets: readonly Diet[]): boolean {
   return diets.every((diet) => findFood(name)?.diets.includes(diet));
 }
 
-/** Returns the canonical names of all the ingredients that the named food counts as. */
+/** Returns the canonical names of the other ingredients that the named food counts as. */
 function listSuppliedNames(name: string): string[] {
   const food = findFood(name);
-  return food ? listLineage(food).flatMap((member) => [member.name, ...member.provides]) : [];
+  if (!food) return [];
+  const [, ...ancestors] = listLineage(food);
+  // Rice provides its own kind, white rice, which brown rice must not inherit.
+  const inheritedNames = ancestors.flatMap((ancestor) => [
+    ancestor.name,
+    ...ancestor.provides.filter((providedName) => !isKindOf(providedName, ancestor.name)),
+  ]);
+  return [...food.provides, ...inheritedNames];
 }
 
 function indexItems<Item>(items: readonly Item[], listKeys: (item: Item) => string[]): Map<string, Item[]> {
@@ -87,13 +81,13 @@ export function createFoodMatcher<Item extends { name: string }>(
   }
 
   function findMatches(ingredientName: string): Item[] {
-    const matches = findItems(listIngredientKeys(ingredientName));
+    const matches = findItems(listAcceptedNames(ingredientName));
     if (!FRESH_INGREDIENT.test(ingredientName)) return matches;
     return matches.filter(({ name }) => !PRESERVED_FOOD.test(normalizeName(name)));
   }
 
   function findSubstitutes(ingredientName: string): Item[] {
-    const keys = listIngredientKeys(ingredientName);
+    const keys = listAcceptedNames(ingredientName);
     const candidates = findItems([...keys, ...keys.flatMap(listSubstitutes)]);
     return difference(candidates, findMatches(ingredientName)).filter(({ name }) => suitsDiets(name, diets));
   }

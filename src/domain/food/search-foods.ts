@@ -1,11 +1,12 @@
-import { distance } from 'fastest-levenshtein';
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { listFoods } from './catalog';
 import { EVERYDAY_FOODS } from './data/everyday-foods';
+import { findFood } from './find-food';
 import { foldText } from './fold-text';
 import { pluralizeWord, singularizeWord } from './inflect-word';
+import { matchesWithTypo } from './match-typo';
 import { memoizeByName } from './memoize-by-name';
 import { normalizeName } from './normalize-name';
 import { splitList } from './split-list';
@@ -26,7 +27,7 @@ interface SearchResult {
 }
 
 const MIN_TYPO_QUERY_LENGTH = 4;
-const COSTS = { household: -10, exactMatch: -3, rareFood: 2, alias: 2.5, laterWord: 2.2, typo: 20 };
+const COSTS = { household: -10, exactMatch: -3, rareFood: 2, alias: 1.6, laterWord: 1.3 };
 
 function createSearchText(words: readonly string[]): string {
   return ` ${words.join(' ')}`;
@@ -66,22 +67,6 @@ function getMatchCost(searchText: string, queryText: string, queryWords: readonl
   return queryWords.every((word) => searchText.includes(word)) ? COSTS.laterWord : Infinity;
 }
 
-function isTransposition(first: string, second: string): boolean {
-  const index = first.split('').findIndex((letter, letterIndex) => letter !== second[letterIndex]);
-  return (
-    first.slice(0, index) + first.charAt(index + 1) + first.charAt(index) + first.slice(index + 2) === second
-  );
-}
-
-/** Allows one wrong, missing, extra or swapped letter after the first. */
-function matchesWithTypo(searchText: string, queryText: string): boolean {
-  if (searchText[1] !== queryText[1]) return distance(searchText, queryText) <= 1;
-  return (
-    [-1, 0, 1].some((offset) => distance(searchText.slice(0, queryText.length + offset), queryText) <= 1) ||
-    isTransposition(searchText.slice(0, queryText.length), queryText)
-  );
-}
-
 function findPrefixMatches(entries: readonly SearchEntry[], words: readonly string[]): SearchResult[] {
   const queryText = createSearchText(words);
   const queryWords = words.map((word) => createSearchText([word]));
@@ -98,11 +83,10 @@ function findTypoMatches(entries: readonly SearchEntry[], words: readonly string
   if (queryText.trim().length < MIN_TYPO_QUERY_LENGTH) return [];
   return entries
     .filter(({ searchText }) => matchesWithTypo(searchText, queryText))
-    .map((entry) => ({ entry, cost: entry.baseCost + COSTS.typo }));
+    .map((entry) => ({ entry, cost: entry.baseCost }));
 }
 
-/** Suggests at most one name per food, in the wording that matches the query. */
-export function searchFoodNames(query: string, householdNames: readonly string[], limit: number): string[] {
+function searchEntries(query: string, householdNames: readonly string[], limit: number): string[] {
   const standardWords = tokenizeName(query).map(singularizeWord);
   if (standardWords.length === 0) return [];
 
@@ -120,4 +104,19 @@ export function searchFoodNames(query: string, householdNames: readonly string[]
   return uniqBy(rankedResults, ({ entry }) => entry.normalizedName)
     .slice(0, limit)
     .map(({ entry }) => entry.name);
+}
+
+/** Completes "frozen bro" to "frozen broccoli", a food that the catalog derives and does not list. */
+function completeLastWord(query: string, limit: number): string[] {
+  const words = query.trim().toLowerCase().split(/\s+/);
+  if (words.length < 2) return [];
+  return searchEntries(words.at(-1) ?? '', [], limit)
+    .map((name) => [...words.slice(0, -1), name].join(' '))
+    .filter((name) => findFood(name) !== null);
+}
+
+/** Suggests at most one name per food, in the wording that matches the query. */
+export function searchFoodNames(query: string, householdNames: readonly string[], limit: number): string[] {
+  const names = searchEntries(query, householdNames, limit);
+  return names.length > 0 ? names : completeLastWord(query, limit);
 }

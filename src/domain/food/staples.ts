@@ -5,18 +5,24 @@ import { listLineage } from './food-index';
 const STAPLE_NAMES = new Set(['salt', 'black pepper', 'water', 'oil']);
 const CONJUNCTIONS = /\band\b|\s['’]?n['’]?\s|[&+]|,(?=[^,]*\b(?:pepper|salt|oil)\b)/i;
 
-function isStapleFood(food: Food | null): food is Food {
-  return food !== null && listLineage(food).some(({ name }) => STAPLE_NAMES.has(name));
+export function isStapleFood(food: Food): boolean {
+  return listLineage(food).some(({ name }) => STAPLE_NAMES.has(name));
 }
 
-/** Returns the staples that make up a name such as "salt and pepper", or none if any part is not a staple. */
-export function findStaples(name: string): Food[] {
+function isSeasoning(food: Food | null): food is Food {
+  return food !== null && (food.category === 'spice' || isStapleFood(food));
+}
+
+/**
+ * Returns the one food of a name, or the several of "salt and pepper". Only spices and staples are split,
+ * because other names with "and" are dishes, such as "fish and chips".
+ */
+export function findCombinedFoods(name: string): Food[] {
   const food = findFood(name);
-  const foods = food
-    ? [food]
-    : name
-        .split(CONJUNCTIONS)
-        .filter((part) => part.trim() !== '')
-        .map(findFood);
-  return foods.every(isStapleFood) ? foods : [];
+  if (food) return [food];
+  const foods = name
+    .split(CONJUNCTIONS)
+    .filter((part) => part.trim() !== '')
+    .map(findFood);
+  return foods.every(isSeasoning) ? foods : [];
 }

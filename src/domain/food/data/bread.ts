@@ -18,7 +18,10 @@ export const BREAD_GROUPS: readonly FoodGroup[] = [
         brands: 'hovis, warburtons',
         unit: 'pack',
         kinds: {
-          'white bread': { aliases: 'white sandwich bread, white loaf' },
+          'walnut bread': { aliases: 'nut bread', contains: ['gluten', 'nuts'] },
+          'olive bread': {},
+          'spelt bread': {},
+          'white bread': { aliases: 'white sandwich bread, white loaf, tiger bread' },
           'whole wheat bread': {
             aliases: 'wholemeal bread, brown bread, wheat bread, whole-grain bread, wholemeal loaf',
           },
@@ -49,7 +52,10 @@ export const BREAD_GROUPS: readonly FoodGroup[] = [
         contains: ['gluten', 'dairy', 'egg'],
         gramsPerPiece: 60,
         kinds: {
-          'burger bun': { aliases: 'hamburger bun, hamburger roll', kinds: { 'brioche bun': {} } },
+          'burger bun': {
+            aliases: 'hamburger bun, hamburger roll',
+            kinds: { 'brioche bun': { aliases: 'brioche burger bun, brioche roll' } },
+          },
           'hot dog bun': { aliases: 'hot dog roll' },
         },
       },
@@ -87,7 +93,7 @@ export const BREAD_GROUPS: readonly FoodGroup[] = [
       },
       'hot cross bun': { aliases: 'teacake', contains: ['gluten', 'dairy', 'egg'] },
       'raisin bread': {
-        aliases: 'fruit loaf, raisin toast',
+        aliases: 'fruit loaf, raisin toast, malt loaf',
         unit: 'pack',
         contains: ['gluten', 'dairy', 'egg', 'nuts'],
       },
@@ -98,7 +104,18 @@ export const BREAD_GROUPS: readonly FoodGroup[] = [
         contains: ['gluten', 'dairy', 'egg'],
       },
       cornbread: { unit: 'pack', shelfLifeDays: 3, contains: ['gluten', 'dairy', 'egg'] },
-      'garlic bread': { picture: 'baguette', location: 'fridge', contains: ['gluten', 'dairy'] },
+      bao: {
+        aliases: 'steamed bun, bao bun',
+        picture: 'dumpling',
+        location: 'fridge',
+        contains: ['gluten', 'dairy', 'meat'],
+      },
+      'garlic bread': {
+        aliases: 'garlic baguette',
+        picture: 'baguette',
+        location: 'fridge',
+        contains: ['gluten', 'dairy'],
+      },
     },
   },
   // Flatbreads
@@ -149,6 +166,10 @@ export const BREAD_GROUPS: readonly FoodGroup[] = [
         },
       },
       injera: { shelfLifeDays: 3 },
+      dosa: { shelfLifeDays: 2, contains: ['gluten', 'dairy'] },
+      puri: { aliases: 'poori', shelfLifeDays: 2, contains: ['gluten', 'dairy'] },
+      kulcha: { shelfLifeDays: 3, contains: ['gluten', 'dairy'] },
+      thepla: { contains: ['gluten', 'dairy'] },
       arepa: { shelfLifeDays: 3, contains: ['dairy'] },
       papadum: { aliases: 'poppadom, papad, pappadam, poppadum', unit: 'pack', shelfLifeDays: 180 },
       matzo: { aliases: 'matzah, matzoh', picture: 'cracker', unit: 'pack', shelfLifeDays: 365 },
@@ -202,6 +223,15 @@ export const BREAD_GROUPS: readonly FoodGroup[] = [
         contains: ['gluten', 'dairy', 'egg', 'meat'],
       },
       phyllo: { aliases: 'phyllo pastry, phyllo dough, phyllo sheet', contains: ['gluten'] },
+      'choux pastry': { contains: ['gluten', 'dairy', 'egg'] },
+      kataifi: { contains: ['gluten'] },
+      'crescent roll dough': { aisle: 'dairy' },
+      'bread dough': {
+        aliases: 'dough',
+        picture: 'bread',
+        shelfLifeDays: 3,
+        contains: ['gluten', 'dairy', 'egg'],
+      },
       'pizza dough': {
         aliases: 'pizza base, pizza crust',
         picture: 'pizza',

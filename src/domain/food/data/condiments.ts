@@ -37,7 +37,7 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
           },
           'cooking spray': {
             aliases:
-              'nonstick spray, nonstick cooking spray, oil spray, spray oil, olive oil spray, vegetable oil spray',
+              'nonstick spray, nonstick cooking spray, oil spray, spray oil, olive oil spray, vegetable oil spray, pan spray, vegetable spray',
             brands: 'frylight',
           },
         },
@@ -55,6 +55,10 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
       'macadamia oil': { contains: ['nuts'] },
       'flaxseed oil': { aliases: 'linseed oil', location: 'fridge', shelfLifeDays: 90 },
       'pumpkin seed oil': {},
+      'hemp oil': {},
+      'cottonseed oil': {},
+      'fish oil': { aliases: 'cod liver oil', aisle: 'other', contains: ['fish'] },
+      'lemon oil': {},
       'palm oil': { aliases: 'red palm oil' },
       'truffle oil': { aliases: 'white truffle oil', shelfLifeDays: 180 },
       'chili oil': {},
@@ -67,6 +71,7 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
         unit: 'g',
         gramsPerMl: 0.85,
       },
+      'vegetable ghee': { picture: 'spread-jar', unit: 'g' },
       lard: {
         aliases: 'pork fat, manteca',
         picture: 'butter',
@@ -175,6 +180,14 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
     },
     foods: {
       ketchup: { aliases: 'tomato ketchup, catsup', gramsPerMl: 1.15 },
+      'mushroom ketchup': { picture: 'dark-bottle', contains: ['gluten'] },
+      'banana ketchup': {},
+      'liquid seasoning': {
+        brands: 'maggi seasoning',
+        picture: 'dark-bottle',
+        location: 'pantry',
+        contains: ['gluten'],
+      },
       mayonnaise: {
         brands: "hellmann's, best foods, kewpie",
         picture: 'yogurt-tub',
@@ -209,7 +222,7 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
         unit: 'g',
         shelfLifeDays: 365,
         kinds: {
-          'dijon mustard': { aliases: 'dijon', brands: 'grey poupon, maille' },
+          'dijon mustard': { aliases: 'dijon, dijon-style mustard', brands: 'grey poupon, maille' },
           'whole-grain mustard': {
             aliases: 'grainy mustard, seeded mustard, coarse-grain mustard, stone-ground mustard',
           },
@@ -229,7 +242,7 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
       },
       wasabi: { aliases: 'wasabi paste', picture: 'jar', unit: 'g', contains: ['gluten', 'dairy'] },
       'hot sauce': {
-        aliases: 'hot pepper sauce, pepper sauce, chili sauce',
+        aliases: 'hot pepper sauce, pepper sauce, chili sauce, hot red pepper sauce, louisiana hot sauce',
         brands: "frank's redhot, cholula",
         kinds: {
           tabasco: { aliases: 'tabasco sauce' },
@@ -320,6 +333,9 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
       'stir-fry sauce': { contains: ['fish', 'gluten'] },
       'tonkatsu sauce': { aliases: 'katsu sauce', contains: ['fish', 'gluten'] },
       'xo sauce': { contains: ['fish', 'meat', 'gluten'] },
+      'char siu sauce': { contains: ['gluten', 'fish', 'honey'] },
+      'nuoc cham': { location: 'fridge', shelfLifeDays: 14, contains: ['fish'] },
+      'eel sauce': { aliases: 'unagi sauce', contains: ['fish', 'gluten'] },
       'peanut sauce': {
         aliases: 'satay sauce',
         picture: 'spread-jar',
@@ -437,7 +453,10 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
     },
     foods: {
       'tomato paste': { aliases: 'tomato concentrate', picture: 'canned-food', gramsPerMl: 1.1 },
-      'tomato puree': { aliases: 'passata, tomato passata, strained tomato', picture: 'canned-food' },
+      'tomato puree': {
+        aliases: 'passata, tomato passata, strained tomato, puréed tomato',
+        picture: 'canned-food',
+      },
       'tomato sauce': { picture: 'canned-food' },
       'pasta sauce': {
         aliases:
@@ -493,6 +512,20 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
         location: 'fridge',
         shelfLifeDays: 7,
       },
+      romesco: {
+        aliases: 'romesco sauce',
+        location: 'fridge',
+        shelfLifeDays: 7,
+        contains: ['nuts', 'gluten'],
+      },
+      ajvar: {},
+      zhug: { aliases: 'zhoug', picture: 'herb-jar', location: 'fridge', shelfLifeDays: 7 },
+      sofrito: {},
+      gremolata: { picture: 'herb-jar', location: 'fridge', shelfLifeDays: 2 },
+      'achiote paste': {},
+      'jerk paste': { aliases: 'jerk sauce, jerk marinade', contains: ['gluten'] },
+      'schezwan sauce': { aliases: 'sichuan sauce', contains: ['gluten'] },
+      'bread sauce': { picture: 'jar', contains: ['gluten', 'dairy'] },
       gravy: {
         aliases: 'gravy granule, gravy mix, beef gravy, chicken gravy, turkey gravy',
         brands: 'bisto, gravox',
@@ -515,6 +548,10 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
     },
     foods: {
       hummus: { brands: 'sabra' },
+      muhammara: { contains: ['nuts', 'gluten'] },
+      toum: {},
+      'garlic sauce': { aliases: 'garlic dip', contains: ['dairy', 'egg'] },
+      'spinach dip': { aliases: 'artichoke dip', contains: ['dairy', 'egg', 'meat'] },
       guacamole: { aliases: 'guac', picture: 'avocado', shelfLifeDays: 3 },
       salsa: {
         aliases: 'tomato salsa, salsa roja, taco sauce',
@@ -552,13 +589,16 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
         gramsPerPiece: 4,
         kinds: {
           'black olive': {
-            aliases: 'oil-cured olive',
+            aliases: 'oil-cured olive, oil-cured black olive',
             kinds: {
               'kalamata olive': { aliases: 'kalamata, greek olive, calamata olive' },
               'niçoise olive': {},
             },
           },
-          'green olive': { aliases: 'castelvetrano olive, manzanilla olive, pimento-stuffed olive' },
+          'green olive': {
+            aliases:
+              'castelvetrano olive, manzanilla olive, pimento-stuffed olive, stuffed olive, picholine olive',
+          },
         },
       },
       caper: { aliases: 'caper berry, salted caper, caper in brine', picture: 'olive' },
@@ -566,7 +606,10 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
         aliases: 'gherkin, dill pickle, pickled cucumber, sour pickle, pickled gherkin',
         picture: 'cucumber',
         gramsPerPiece: 35,
-        kinds: { cornichon: { gramsPerPiece: 8 }, 'sweet pickle': { aliases: 'bread and butter pickle' } },
+        kinds: {
+          cornichon: { gramsPerPiece: 8 },
+          'sweet pickle': { aliases: 'bread and butter pickle, sweet gherkin' },
+        },
       },
       relish: { aliases: 'pickle relish, sweet relish, sweet pickle relish' },
       'pickled onion': {
@@ -593,6 +636,7 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
         contains: ['gluten', 'nuts'],
         gramsPerMl: 1.15,
         kinds: {
+          'coconut chutney': { picture: 'coconut', shelfLifeDays: 3, contains: ['dairy', 'nuts', 'gluten'] },
           'mango chutney': { contains: [] },
           'tamarind chutney': { contains: ['gluten'] },
           'mint chutney': {
@@ -646,6 +690,7 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
           jelly: { contains: ['meat'] },
         },
       },
+      compote: { aliases: 'fruit compote', shelfLifeDays: 7 },
       marmalade: { aliases: 'orange marmalade', picture: 'spread-jar' },
       'chili jam': { aliases: 'pepper jelly' },
       'quince paste': { aliases: 'membrillo' },

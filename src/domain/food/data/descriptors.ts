@@ -1,58 +1,141 @@
 import type { FoodCategory } from '../food';
 
-/** Words, in the singular, that change neither which food is meant nor what it contains. */
-export const GENERAL_DESCRIPTORS = `
-  a, an, the, of, and, or, about, approximately, some, few, several, additional, more, extra, very, any, other, into, in, at, to, from, with, on, off, well, not, but, preferably, optional, each, total, one, two, three, four, six, dozen,
-  large, medium, small, big, little, tiny, jumbo, giant, mini, miniature, size, sized, thick, thin, long, bite, inch, cm, mm,
-  fresh, freshly, ripe, overripe, firm, raw, uncooked, organic, natural, pure, plain, regular, ordinary, standard, classic, original, traditional, real, basic,
-  good, best, top, high, quality, premium, imported, local, homemade, home, made, store, shop, bought, storebought, commercial, packaged, bottled, boxed, bagged, loose, assorted, favorite,
-  cold, chilled, cool, cooled, warm, warmed, lukewarm, tepid, room, temperature, softened, melted, thawed, defrosted,
-  chopped, diced, sliced, minced, grated, shredded, crushed, cubed, halved, quartered, torn, cut, julienned, slivered, shaved, snipped, crumbled, broken, cracked, smashed, bruised, pounded, sifted, sieved, beaten, whisked, separated, divided, squeezed, strained,
-  fine, finely, coarse, coarsely, roughly, thinly, thickly, lightly, slightly, loosely, firmly, tightly, packed, heaped, heaping, level, scant, generous, lengthwise, crosswise, diagonally,
-  peeled, unpeeled, cored, seeded, deseeded, seedless, pitted, stoned, stemmed, trimmed, hulled, husked, shelled, shucked, washed, rinsed, drained, scrubbed, cleaned, soaked, picked, removed,
-  whole, half, piece, slice, chunk, pinch, dash, splash, drizzle, handful, bunch, knob, dollop, pack, packet, package, bag, box, bottle, carton, tub, container, sachet, envelope,
-  teaspoon, tablespoon, tsp, tbsp, ounce, oz, pound, lb, pint, quart, liter, litre, kg, g, ml,
-  unsalted, unsweetened, unflavored, unbleached, unwaxed, unrefined, unfiltered, unsulfured, pasteurized, kosher, halal`;
+// A descriptor is a word that changes neither which food is meant nor what it contains.
 
-/** Descriptors of several words. They are removed only as a whole, since "fat" or "salt" alone is a food. */
-export const DESCRIPTOR_PHRASES =
-  /\b((low|lower|reduced|non|no|full|half|zero) ?(fat|sodium|salt|sugar)( added)?|no added (salt|sugar)|(fat|cage|sodium|salt) free|free range|grass fed|corn fed|wild caught|pasture raised|cold pressed|stone ground|part skim|low moisture|day old|ice cold|ready (made|rolled|to eat)|quick cooking|(with|in) (their|its) (juices?|liquid)|(juiced|zested))\b/g;
+/** Descriptors of any food, before or after its name. */
+export const GENERAL_DESCRIPTORS = `
+  a, an, the, of, and, or, about, approximately, some, few, several, additional, more, extra, very, any,
+  other, into, in, at, to, from, with, on, well, then, just, only, preferably, optional, each, total, x,
+  large, medium, small, big, little, tiny, jumbo, giant, size, sized, thick, thin, long, inch, cm, mm,
+  fresh, freshly, ripe, overripe, firm, raw, uncooked, unbaked, organic, natural, pure, plain, regular,
+  ordinary, standard, classic, original, traditional, real, basic, good, best, high, quality, premium,
+  imported, local, homemade, storebought, commercial, packaged, bottled, boxed, bagged, loose, assorted,
+  cold, chilled, cool, cooled, warm, warmed, lukewarm, tepid, softened, melted, thawed, defrosted,
+  chopped, diced, sliced, minced, grated, shredded, crushed, cubed, halved, quartered, torn, cut, julienned,
+  slivered, shaved, snipped, crumbled, broken, cracked, smashed, bruised, pounded, sifted, sieved, beaten,
+  whisked, separated, divided, squeezed, strained, juiced, zested, spiralized, split, reserved, pressed,
+  fine, finely, coarse, coarsely, roughly, thinly, thickly, lightly, slightly, loosely, firmly, tightly,
+  packed, heaped, heaping, level, scant, generous, lengthwise, lengthways, crosswise, diagonally,
+  peeled, unpeeled, cored, seeded, deseeded, seedless, pitted, stoned, stemmed, trimmed, hulled, husked,
+  shelled, shucked, washed, rinsed, drained, undrained, scrubbed, cleaned, soaked, picked, whole,
+  unsalted, unsweetened, unflavored, unseasoned, unbleached, unwaxed, unrefined, unfiltered, unsulfured,
+  pasteurized, pasteurised, certified, fairtrade, kosher, halal, tsp, tbsp, oz, lb, kg, g, ml, l`;
+
+/** Singular measures of any food. They count only before its name, since a lemon drizzle is a cake. */
+export const MEASURE_NOUNS = `
+  one, two, three, four, six, dozen, half, piece, slice, chunk, pinch, dash, splash, drizzle, drop, squeeze,
+  sprinkling, handful, bunch, knob, dollop, scoop, glass, pack, packet, package, bag, box, bottle, jar,
+  carton, tub, pot, tube, punnet, container, sachet, envelope, teaspoon, tablespoon, cup, ounce, pound, gram,
+  pint, quart, gallon, liter, litre`;
+
+/** Retailers and makers of many different foods. Their names count only before the food's. */
+export const MAKERS = `
+  aldi, asda, coles, costco, kirkland, kroger, lidl, morrisons, sainsburys, tesco, waitrose, woolworths,
+  aashirvaad, alpro, amul, anchor, arla, bega, bertolli, britannia, dole, everest, goya, haldirams, heinz,
+  hunts, kelloggs, knorr, kraft, mccain, mccormick, mdh, muller, napolina, nestle, pataks, pillsbury, quaker,
+  schwartz, swanson, tyson`;
+
+/** Patterns of descriptors that count only as a whole phrase, since "fat" or "salt" alone is a food. */
+export const DESCRIPTOR_PHRASES: readonly string[] = [
+  '(low|lower|less|reduced|non|no|full|half|zero|\\d+%) ?(fat|sodium|salt|sugar)( added)?',
+  'no added (salt|sugar)',
+  '(fat|cage|sodium|salt) free',
+  'free range',
+  '(grass|corn|grain) fed',
+  '(wild|line) caught',
+  '(pasture|farm) raised',
+  'cold pressed',
+  'stone ground',
+  'part skim',
+  'low moisture',
+  'day old',
+  'ice cold',
+  'room temp(erature)?',
+  'home made',
+  '(store|shop) bought',
+  'top quality',
+  'ready (made|rolled|salted|to eat|to cook|to use)',
+  'quick cooking',
+  'easy cook',
+  '(with|no) (pulp|bits)',
+  'dry (aged|cured)',
+  'patted dry',
+  '(bite|thumb) sized?',
+  '(with|in) (their |its )?(juices?|liquid|brine|(light )?syrup)',
+  'zest and juice',
+  'juice and zest',
+  '(wafer|paper) thin',
+  '(bone|shell) in',
+  '(skin|shell|tail|head) (on|off)',
+  '(on|off) the bone',
+  '(skin|seed|stem|stalk|crust|casing|bone|rind|pit)s? (removed|discarded)',
+  '(white|green) (and (light |pale )?green )?parts?',
+];
 
 /** A closing note on how the food is used, as in "flour for dusting". */
 export const USAGE_NOTE =
-  / (for|plus (more|extra)|to (taste|serve|garnish|finish|cover|decorate)|(as|if) (needed|desired|required|necessary|using))\b.*$/;
+  / (for|such as|plus (more|extra)|to (taste|serve|garnish|finish|cover|decorate|season|fry|grease|drizzle|dust|thin)|(as|if) (needed|desired|required|necessary|using|per taste))\b.*$/;
 
-const COLORS = 'red, green, yellow, white, purple, golden, pink';
-const SHAPES = 'wedge, round, ring, strip, cube, dice, sliver, shaving, matchstick';
-const BUTCHERY =
-  'boneless, skinless, boned, skinned, deboned, butterflied, lean, center, portion, fillet, cube, strip, young, wild';
-const NUT_TREATMENTS =
-  'toasted, roasted, dry, unroasted, salted, blanched, unblanched, skinned, flaked, kernel';
+/** A closing note on the cut, as in "cut into half-moons", unless it goes on to add something. */
+export const CUTTING_NOTE =
+  / (cut|sliced|chopped|torn|broken) (into|in|on the) (?!.*\b(and|with|then|in|\w+ed)\b).*$/;
 
-/** Words that are descriptors in one category only: a mint leaf is mint, but a lime leaf is no lime. */
-export const CATEGORY_DESCRIPTORS: Partial<Record<FoodCategory, string>> = {
-  vegetable: `${COLORS}, ${SHAPES}, baby, young, tender, crisp, mild, hot, fat, heirloom, garden, field, head, bulb, stalk, rib, stick, spear, floret, ear, tip, inner, blanched`,
-  fruit: `${COLORS}, ${SHAPES}, black, dark, sweet, tart, crisp, juicy, soft, wild, baby, segment, section, mashed, punnet`,
-  herb: 'leaf, leaved, sprig, stem, stalk, branch, frond, needle, baby, young, tender, green',
-  spice: 'ground, powder, powdered, toasted, roasted, dry, mild, hot, sweet, milled',
-  meat: `${BUTCHERY}, meat, meaty, rasher, link, slab, deli, joint, unsmoked`,
-  seafood: `${BUTCHERY}, meat, steak, loin, side, tail, live, deveined, debearded, scaled, gutted, filleted, farmed, flaked, baby, sushi, grade`,
-  dairy:
-    'salted, block, stick, pat, cube, wedge, ball, shaving, log, aged, mature, sharp, mild, vintage, young, light, soft, creamy, hot, scalded',
-  egg: 'brown, farm, hen',
-  'plant-protein': 'block, cube, soft, pressed',
+/** Category adjectives that labels also print after the name, as in "coconut milk light". */
+export const LABEL_ADJECTIVES = 'light, mild, mature, sharp, smooth, lean, boneless, skinless, barista, diet';
+
+const COLORS = 'red, green, yellow, white, purple, golden, pink, rainbow';
+const ORIGINS =
+  'italian, french, spanish, greek, english, irish, dutch, danish, german, european, hungarian, turkish, mexican, asian, chinese, japanese, korean, thai, vietnamese, indian';
+const BUTCHERY = 'boneless, skinless, boned, skinned, deboned, butterflied, lean, center, young, wild';
+const NUT_TREATMENTS = 'toasted, unroasted, salted, blanched, unblanched, skinned, skinless, flaked';
+
+/** Descriptors of one category. They count only before the name: a tart apple is no apple tart. */
+export const CATEGORY_ADJECTIVES: Partial<Record<FoodCategory, string>> = {
+  vegetable: `${COLORS}, baby, mini, young, tender, crisp, mild, hot, fat, plump, mixed, heirloom, garden, field, blanched`,
+  fruit: `${COLORS}, black, dark, sweet, sweetened, tart, crisp, juicy, soft, wild, baby, mixed, mashed`,
+  herb: `${ORIGINS}, baby, young, tender, green, purple`,
+  spice: `${ORIGINS}, powdered, toasted, mild, hot, sweet, milled`,
+  meat: `${BUTCHERY}, meaty, deli, crisp, unsmoked`,
+  seafood: `${BUTCHERY}, live, deveined, debearded, scaled, gutted, filleted, farmed, flaked, baby`,
+  dairy: `${ORIGINS}, salted, aged, mature, sharp, strong, mild, vintage, young, light, soft, creamy, hot, scalded, live`,
+  egg: 'brown, white, farm, barn, hen',
+  'plant-protein': 'soft',
   'dairy-alternative': 'light, sweetened, barista',
   legume: 'baby',
-  grain: 'dry, instant, quick, toasted',
-  pasta: 'dry, short, wide, flat, nest',
-  bread: 'loaf, stale, crusty, toasted, cube, soft, dry, round, sheet',
+  grain: 'italian, indian, instant, quick, toasted, white',
+  pasta: 'italian, short, wide, flat',
+  bread: 'stale, crusty, toasted, soft, round, mini, white',
   nut: NUT_TREATMENTS,
-  seed: NUT_TREATMENTS,
-  oil: 'virgin, light, mild, fruity, refined, hot',
-  condiment: 'prepared, jarred, jar, light, mild, smooth, creamy, crunchy, chunky, aged, drop, style, strong',
+  seed: `${NUT_TREATMENTS}, golden`,
+  oil: `${ORIGINS}, virgin, light, mild, fruity, neutral, refined, hot, solid, rendered`,
+  condiment: `${ORIGINS}, prepared, jarred, light, mild, hot, spicy, smooth, chunky, aged, style, strong, clear`,
   stock: 'hot, boiling, simmering, rich, light, strong',
-  baking: 'bar, square, block',
+  baking: 'flaky',
   sweetener: 'light, dark, runny, clear, mild, liquid, soft',
+  snack: 'salted',
+  dessert: 'mini, miniature',
   drink: 'hot, strong, brewed, boiling, diet',
-  alcohol: 'dry, sweet, light, dark, white, aged, fruity, crisp, full, bodied',
+  alcohol: 'sweet, light, dark, white, aged, fruity, crisp, hearty, brut, french, italian, spanish',
+};
+
+const CUTS = 'slice, piece, chunk, half, quarter, cube, dice';
+const PRODUCE_CUTS = `${CUTS}, wedge, round, ring, strip, sliver, shaving, matchstick, baton, ribbon`;
+
+/** Singular nouns for a part of a food, on either side of its name. A mint leaf is mint; a lime leaf is no lime. */
+export const CATEGORY_PARTS: Partial<Record<FoodCategory, string>> = {
+  vegetable: `${PRODUCE_CUTS}, head, bulb, stalk, stem, rib, stick, spear, floret, ear, tip, bunch, flesh`,
+  fruit: `${PRODUCE_CUTS}, segment, section, flesh`,
+  herb: 'leaf, sprig, stem, stalk, stick, branch, frond, needle, bunch',
+  spice: 'powder',
+  meat: `${CUTS}, strip, fillet, steak, portion, meat, rasher, link, slab, joint`,
+  seafood: `${CUTS}, fillet, steak, portion, meat, loin, side, tail, flake`,
+  dairy: `${CUTS}, block, stick, pat, wedge, ball, pearl, shaving, crumble, log`,
+  'plant-protein': `${CUTS}, block, fillet`,
+  pasta: 'nest',
+  bread: `${CUTS}, loaf`,
+  nut: 'piece, half, kernel, meat',
+  seed: 'kernel',
+  condiment: 'slice, spear',
+  baking: 'bar, square, block, sheet, shaving',
+  dessert: 'crumb',
 };

@@ -13,6 +13,7 @@ export const FRUIT_GROUPS: readonly FoodGroup[] = [
       contains: [],
       gramsPerMl: 0.65,
     },
+    provides: 'fruit',
     foods: {
       apple: {
         aliases: 'eating apple, dessert apple',
@@ -20,6 +21,10 @@ export const FRUIT_GROUPS: readonly FoodGroup[] = [
         gramsPerPiece: 180,
         gramsPerMl: 0.5,
         kinds: {
+          'cox apple': {},
+          'jazz apple': {},
+          'jonagold apple': {},
+          'cortland apple': {},
           'granny smith apple': { aliases: 'granny smith, green apple', picture: 'green-apple' },
           'cooking apple': { aliases: 'bramley, baking apple', picture: 'green-apple', gramsPerPiece: 250 },
           'gala apple': { aliases: 'royal gala' },
@@ -46,6 +51,7 @@ export const FRUIT_GROUPS: readonly FoodGroup[] = [
         },
       },
       quince: { picture: 'pear', shelfLifeDays: 21, gramsPerPiece: 250 },
+      'crab apple': { unit: 'g', shelfLifeDays: 14 },
       banana: { aliases: 'kela', picture: 'banana', shelfLifeDays: 5, gramsPerPiece: 120, gramsPerMl: 0.95 },
       peach: { picture: 'peach', shelfLifeDays: 4, gramsPerPiece: 150 },
       nectarine: { picture: 'peach', shelfLifeDays: 4, gramsPerPiece: 140 },
@@ -81,7 +87,7 @@ export const FRUIT_GROUPS: readonly FoodGroup[] = [
         gramsPerPiece: 5,
         kinds: { 'concord grape': {} },
       },
-      kiwi: { aliases: 'kiwifruit, chinese gooseberry', picture: 'kiwi', gramsPerPiece: 75 },
+      kiwi: { aliases: 'kiwifruit, chinese gooseberry, golden kiwi', picture: 'kiwi', gramsPerPiece: 75 },
       mango: {
         aliases: 'aam',
         picture: 'mango',
@@ -145,6 +151,8 @@ export const FRUIT_GROUPS: readonly FoodGroup[] = [
         picture: 'melon',
         gramsPerPiece: 1200,
         kinds: {
+          'canary melon': {},
+          'charentais melon': {},
           cantaloupe: { aliases: 'rockmelon, muskmelon, kharbuja' },
           'honeydew melon': { aliases: 'honeydew' },
           'galia melon': {},
@@ -158,6 +166,14 @@ export const FRUIT_GROUPS: readonly FoodGroup[] = [
         location: 'fridge',
         shelfLifeDays: 3,
       },
+      fruit: { picture: 'apple' },
+      breadfruit: { picture: 'melon' },
+      feijoa: { picture: 'kiwi' },
+      tamarillo: { picture: 'tomato' },
+      loquat: { picture: 'peach', unit: 'g' },
+      soursop: { picture: 'melon' },
+      jujube: { aliases: 'red date', picture: 'plum', unit: 'g' },
+      jamun: { aliases: 'java plum', picture: 'plum', unit: 'g' },
     },
   },
   // Citrus
@@ -195,6 +211,7 @@ export const FRUIT_GROUPS: readonly FoodGroup[] = [
           'blood orange': {},
         },
       },
+      'sweet lime': { aliases: 'mosambi', picture: 'lime' },
       'seville orange': { aliases: 'bitter orange, sour orange', gramsPerPiece: 150 },
       mandarin: {
         aliases: 'mandarin orange, easy peeler',
@@ -211,6 +228,9 @@ export const FRUIT_GROUPS: readonly FoodGroup[] = [
       pomelo: { gramsPerPiece: 900 },
       kumquat: { aliases: 'cumquat', unit: 'g', gramsPerPiece: 18 },
       yuzu: { picture: 'lemon' },
+      citron: { picture: 'lemon' },
+      'finger lime': { picture: 'lime' },
+      calamansi: { picture: 'lime' },
       'lemon juice': {
         aliases: 'juice of lemon, juice of a lemon',
         brands: 'realemon',
@@ -260,6 +280,7 @@ export const FRUIT_GROUPS: readonly FoodGroup[] = [
       contains: [],
       gramsPerMl: 0.62,
     },
+    provides: 'fruit',
     foods: {
       berry: {
         aliases: 'mixed berry, summer berry, forest fruit',
@@ -319,6 +340,10 @@ export const FRUIT_GROUPS: readonly FoodGroup[] = [
           'dried fig': { picture: 'plum', gramsPerPiece: 18 },
           'dried mango': { picture: 'mango' },
           'dried apple': { picture: 'apple', gramsPerMl: 0.36 },
+          'dried blueberry': { picture: 'blueberry' },
+          'dried pineapple': { picture: 'pineapple' },
+          'dried pear': { picture: 'pear' },
+          'dried peach': { picture: 'peach' },
           'goji berry': { aliases: 'goji, wolfberry', picture: 'cherry' },
         },
       },
@@ -333,10 +358,8 @@ export const FRUIT_GROUPS: readonly FoodGroup[] = [
         aliases: 'mixed peel, candied orange peel, candied lemon peel, candied citron',
         picture: 'orange',
       },
-      'candied ginger': {
-        aliases: 'crystallized ginger, crystallised ginger, stem ginger',
-        picture: 'ginger',
-      },
+      'candied fruit': { aliases: 'glacé fruit', picture: 'cherry', contains: ['animal-additive'] },
+      'candied ginger': { aliases: 'crystallized ginger, stem ginger', picture: 'ginger' },
       'glacé cherry': { aliases: 'candied cherry', picture: 'cherry', contains: ['animal-additive'] },
       'maraschino cherry': { aliases: 'cocktail cherry', picture: 'cherry', contains: ['animal-additive'] },
       'preserved lemon': { picture: 'lemon', aisle: 'condiments', location: 'fridge' },

@@ -13,11 +13,13 @@ export const HERB_AND_SPICE_GROUPS: readonly FoodGroup[] = [
       contains: [],
       gramsPerMl: 0.2,
     },
+    provides: 'herb',
     foods: {
       basil: { aliases: 'sweet basil, genovese basil', kinds: { 'thai basil': {} } },
       'holy basil': { aliases: 'tulsi' },
       cilantro: {
-        aliases: 'coriander, coriander leaf, fresh coriander, dhania, hara dhania, chinese parsley, kothmir',
+        aliases:
+          'coriander, coriander leaf, fresh coriander, dhania, hara dhania, chinese parsley, kothmir, dhaniya, dhania patta, hara dhaniya',
       },
       parsley: {
         aliases:
@@ -35,9 +37,12 @@ export const HERB_AND_SPICE_GROUPS: readonly FoodGroup[] = [
       lovage: {},
       'lemon verbena': {},
       'lemon balm': {},
+      borage: {},
+      nasturtium: { aliases: 'edible flower' },
+      elderflower: {},
       epazote: {},
       pandan: { aliases: 'pandan leaf' },
-      'fresh herb': { aliases: 'mixed fresh herb, fines herbes, soft herb' },
+      herb: { aliases: 'fresh herb, mixed fresh herb, fines herbes, soft herb' },
     },
   },
   // Woody herbs, which are used fresh or dried alike
@@ -52,6 +57,7 @@ export const HERB_AND_SPICE_GROUPS: readonly FoodGroup[] = [
       contains: [],
       gramsPerMl: 0.2,
     },
+    provides: 'herb',
     foods: {
       thyme: {
         provides: 'dried thyme',
@@ -130,6 +136,7 @@ export const HERB_AND_SPICE_GROUPS: readonly FoodGroup[] = [
       'dried parsley': { aliases: 'parsley flake' },
       'dried dill': {},
       'dried mint': {},
+      'dried chive': {},
       'dried fenugreek leaf': { aliases: 'kasuri methi, kasoori methi' },
       'mixed herb': {
         aliases: 'dried mixed herb, dried herb',
@@ -161,6 +168,7 @@ export const HERB_AND_SPICE_GROUPS: readonly FoodGroup[] = [
         shelfLifeDays: null,
         gramsPerMl: 1.2,
         kinds: {
+          'pickling salt': { aliases: 'canning salt' },
           'sea salt': {
             aliases: 'rock salt',
             kinds: {
@@ -189,18 +197,25 @@ export const HERB_AND_SPICE_GROUPS: readonly FoodGroup[] = [
       'onion salt': { picture: 'salt' },
       'seasoned salt': { aliases: 'seasoning salt', brands: "lawry's", picture: 'salt' },
       msg: { aliases: 'monosodium glutamate', brands: 'ajinomoto', picture: 'salt', shelfLifeDays: null },
-      cumin: { aliases: 'jeera, zeera', kinds: { 'cumin seed': { aliases: 'jeera seed' } } },
-      'ground coriander': { aliases: 'coriander powder, dhania powder' },
+      cumin: {
+        aliases: 'jeera, zeera',
+        provides: 'cumin seed, ground cumin',
+        kinds: {
+          'ground cumin': { aliases: 'cumin powder, jeera powder, powdered cumin' },
+          'cumin seed': { aliases: 'jeera seed, whole cumin', provides: 'ground cumin' },
+        },
+      },
+      'ground coriander': { aliases: 'coriander powder, dhania powder, dhaniya powder' },
       'coriander seed': {
         aliases: 'whole coriander, sabut dhania, dhania seed',
         provides: 'ground coriander',
       },
-      turmeric: { aliases: 'haldi' },
+      turmeric: { aliases: 'haldi, haldi powder' },
       paprika: {
         aliases: 'hungarian paprika, spanish paprika',
         kinds: { 'smoked paprika': { aliases: 'pimentón' } },
       },
-      'cayenne pepper': { aliases: 'cayenne, ground red pepper' },
+      'cayenne pepper': { aliases: 'cayenne, ground red pepper, cayenne powder' },
       'chili powder': {
         aliases: 'red chili powder, lal mirch, ground chili, mirchi powder',
         kinds: {
@@ -210,7 +225,8 @@ export const HERB_AND_SPICE_GROUPS: readonly FoodGroup[] = [
         },
       },
       'red pepper flake': {
-        aliases: 'chili flake, crushed red pepper, red chili flake, pepper flake, crushed chili',
+        aliases:
+          'chili flake, crushed red pepper, red chili flake, pepper flake, crushed chili, chili pepper flake, red chili pepper flake',
         gramsPerMl: 0.36,
         kinds: {
           'aleppo pepper': { aliases: 'pul biber' },
@@ -230,7 +246,7 @@ export const HERB_AND_SPICE_GROUPS: readonly FoodGroup[] = [
         },
       },
       cinnamon: {
-        aliases: 'dalchini, ceylon cinnamon',
+        aliases: 'dalchini, ceylon cinnamon, cassia',
         kinds: {
           'cinnamon stick': {
             aliases: 'cinnamon quill, cassia bark, stick cinnamon, cinnamon bark',
@@ -244,7 +260,11 @@ export const HERB_AND_SPICE_GROUPS: readonly FoodGroup[] = [
       allspice: { aliases: 'allspice berry' },
       cardamom: {
         aliases: 'elaichi, green cardamom, cardamom seed',
-        kinds: { 'cardamom pod': { aliases: 'green cardamom pod' } },
+        provides: 'cardamom pod, ground cardamom',
+        kinds: {
+          'ground cardamom': { aliases: 'cardamom powder, elaichi powder' },
+          'cardamom pod': { aliases: 'green cardamom pod', provides: 'ground cardamom' },
+        },
       },
       'black cardamom': { aliases: 'badi elaichi, black cardamom pod' },
       'ground ginger': { aliases: 'ginger powder, dried ginger, powdered ginger, sonth' },
@@ -253,14 +273,16 @@ export const HERB_AND_SPICE_GROUPS: readonly FoodGroup[] = [
       },
       'onion powder': { aliases: 'granulated onion, onion granule, dried onion, onion flake' },
       'star anise': { aliases: 'chakra phool, star anise pod' },
-      anise: { aliases: 'aniseed' },
+      anise: { aliases: 'aniseed, anise seed' },
       'fennel seed': { aliases: 'saunf, ground fennel' },
       'caraway seed': { aliases: 'caraway' },
       'celery seed': {},
       'dill seed': {},
-      'mustard seed': { aliases: 'rai, yellow mustard seed, black mustard seed, brown mustard seed' },
+      'mustard seed': {
+        aliases: 'rai, yellow mustard seed, black mustard seed, brown mustard seed, sarson seed',
+      },
       'mustard powder': { aliases: 'dry mustard, ground mustard, dried mustard, powdered mustard' },
-      fenugreek: { aliases: 'fenugreek seed, methi seed, methi dana' },
+      fenugreek: { aliases: 'fenugreek seed, methi seed, methi dana, methi' },
       'nigella seed': { aliases: 'kalonji, nigella, black onion seed' },
       ajwain: { aliases: 'carom seed' },
       asafoetida: { aliases: 'hing, asafetida', contains: ['gluten'] },
@@ -268,6 +290,7 @@ export const HERB_AND_SPICE_GROUPS: readonly FoodGroup[] = [
       anardana: {},
       saffron: { aliases: 'kesar, saffron thread, saffron strand' },
       sumac: {},
+      'filé powder': { aliases: 'gumbo filé' },
       'juniper berry': { aliases: 'juniper' },
       annatto: { aliases: 'achiote, annatto seed' },
       'licorice root': { aliases: 'mulethi' },
@@ -290,6 +313,17 @@ export const HERB_AND_SPICE_GROUPS: readonly FoodGroup[] = [
     foods: {
       'curry powder': { aliases: 'madras curry powder' },
       'garam masala': {},
+      'chana masala powder': { aliases: 'chole masala', contains: ['gluten'] },
+      'kitchen king masala': { contains: ['gluten'] },
+      'chai masala': { aliases: 'chai spice' },
+      'goda masala': { contains: ['gluten'] },
+      spice: {},
+      'shawarma spice': { aliases: 'shawarma seasoning' },
+      'adobo seasoning': {},
+      sazón: {},
+      'all-purpose seasoning': { contains: ['gluten'] },
+      'peri-peri seasoning': {},
+      'chicken seasoning': { contains: ['meat', 'gluten'] },
       'chaat masala': { contains: ['gluten'] },
       'tandoori masala': { aliases: 'tandoori spice, tandoori seasoning' },
       'sambar powder': { aliases: 'sambar masala', contains: ['gluten'] },

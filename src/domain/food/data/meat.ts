@@ -14,7 +14,7 @@ export const MEAT_GROUPS: readonly FoodGroup[] = [
     },
     foods: {
       chicken: {
-        aliases: 'murgh, chicken part',
+        aliases: 'murgh, chicken part, chook',
         kinds: {
           'whole chicken': {
             aliases: 'roasting chicken, broiler chicken, fryer chicken',
@@ -22,7 +22,7 @@ export const MEAT_GROUPS: readonly FoodGroup[] = [
             gramsPerPiece: 1600,
           },
           'chicken breast': {
-            aliases: 'chicken fillet',
+            aliases: 'chicken fillet, chicken supreme',
             gramsPerPiece: 200,
             kinds: {
               'chicken cutlet': { aliases: 'chicken escalope', gramsPerPiece: 120 },
@@ -43,8 +43,11 @@ export const MEAT_GROUPS: readonly FoodGroup[] = [
         gramsPerMl: 0.58,
       },
       'chicken liver': { picture: 'steak' },
-      'chicken bone': { aliases: 'chicken carcass, chicken back', picture: 'meat-on-bone' },
-      giblet: { aliases: 'chicken giblet, gizzard, chicken gizzard' },
+      'chicken bone': {
+        aliases: 'chicken carcass, chicken back, chicken foot, chicken neck',
+        picture: 'meat-on-bone',
+      },
+      giblet: { aliases: 'chicken giblet, gizzard, chicken gizzard, chicken heart, turkey giblet' },
       'cornish hen': { aliases: 'poussin, cornish game hen', unit: 'pcs', gramsPerPiece: 600 },
       turkey: {
         kinds: {
@@ -69,6 +72,8 @@ export const MEAT_GROUPS: readonly FoodGroup[] = [
       partridge: { unit: 'pcs' },
       'guinea fowl': {},
       squab: { aliases: 'pigeon', unit: 'pcs' },
+      grouse: { unit: 'pcs' },
+      capon: { unit: 'pcs' },
     },
   },
   // Red meat and offal
@@ -89,6 +94,7 @@ export const MEAT_GROUPS: readonly FoodGroup[] = [
             aliases: 'beef steak',
             gramsPerPiece: 250,
             kinds: {
+              'tri-tip': {},
               'sirloin steak': {
                 aliases: 'sirloin, strip steak, new york strip, porterhouse, porterhouse steak',
               },
@@ -151,6 +157,8 @@ export const MEAT_GROUPS: readonly FoodGroup[] = [
       'beef bone': { aliases: 'marrow bone, bone marrow, soup bone', picture: 'meat-on-bone' },
       veal: {
         kinds: {
+          'stewing veal': {},
+          'veal roast': { aliases: 'veal loin' },
           'veal cutlet': { aliases: 'veal scaloppine, veal escalope' },
           'veal chop': {},
           'veal shank': { aliases: 'osso buco' },
@@ -160,6 +168,8 @@ export const MEAT_GROUPS: readonly FoodGroup[] = [
       },
       pork: {
         kinds: {
+          'pork cheek': { aliases: 'pork jowl' },
+          'pork neck': { aliases: 'pork collar' },
           'pork chop': {
             aliases: 'pork loin chop, pork cutlet, pork steak, pork loin steak',
             gramsPerPiece: 180,
@@ -177,6 +187,8 @@ export const MEAT_GROUPS: readonly FoodGroup[] = [
       "pig's foot": { aliases: 'trotter', picture: 'meat-on-bone' },
       lamb: {
         kinds: {
+          'stewing lamb': { aliases: 'lamb stew meat' },
+          'lamb breast': { aliases: 'lamb rib' },
           'lamb chop': { aliases: 'lamb cutlet, lamb loin chop, lamb rib chop', gramsPerPiece: 100 },
           'leg of lamb': { aliases: 'lamb leg', picture: 'meat-on-bone', gramsPerPiece: 2000 },
           'lamb shoulder': {},
@@ -205,6 +217,14 @@ export const MEAT_GROUPS: readonly FoodGroup[] = [
       tripe: { shelfLifeDays: 2 },
       tongue: { aliases: 'beef tongue, ox tongue' },
       sweetbread: { shelfLifeDays: 2 },
+      meat: {},
+      elk: {},
+      moose: {},
+      ostrich: {},
+      hare: {},
+      'horse meat': {},
+      'frog leg': { picture: 'poultry', shelfLifeDays: 2 },
+      offal: { aliases: 'beef heart, lamb heart', shelfLifeDays: 2 },
     },
   },
   // Cured meat
@@ -235,8 +255,9 @@ export const MEAT_GROUPS: readonly FoodGroup[] = [
       pancetta: {},
       guanciale: {},
       'salt pork': { aliases: 'fatback' },
+      lardo: {},
       ham: {
-        aliases: 'cooked ham, baked ham, leg ham',
+        aliases: 'cooked ham, baked ham, leg ham, cured ham',
         picture: 'meat-on-bone',
         shelfLifeDays: 5,
         gramsPerPiece: 25,
@@ -300,6 +321,16 @@ export const MEAT_GROUPS: readonly FoodGroup[] = [
         contains: ['meat', 'gluten'],
         gramsPerPiece: 70,
         kinds: {
+          chorizo: {
+            aliases: 'spanish chorizo, mexican chorizo',
+            unit: 'g',
+            aisle: 'deli',
+            shelfLifeDays: 21,
+            contains: ['meat', 'dairy'],
+          },
+          'toulouse sausage': {},
+          boerewors: {},
+          'garlic sausage': {},
           'pork sausage': { aliases: 'cumberland sausage, lincolnshire sausage' },
           'italian sausage': { aliases: 'sweet italian sausage, hot italian sausage' },
           'breakfast sausage': { gramsPerPiece: 30 },
@@ -323,16 +354,15 @@ export const MEAT_GROUPS: readonly FoodGroup[] = [
         contains: ['meat', 'gluten', 'dairy'],
         gramsPerPiece: 50,
       },
-      chorizo: {
-        aliases: 'chorizo sausage, spanish chorizo, mexican chorizo',
-        aisle: 'deli',
-        contains: ['meat', 'dairy'],
-      },
       salami: {
         aliases: 'genoa salami',
         aisle: 'deli',
         contains: ['meat', 'dairy'],
-        kinds: { soppressata: {} },
+        kinds: {
+          saucisson: {},
+          'summer sausage': {},
+          soppressata: {},
+        },
       },
       pepperoni: { aisle: 'deli', contains: ['meat', 'dairy'] },
       "'nduja": { aisle: 'deli' },
@@ -343,6 +373,9 @@ export const MEAT_GROUPS: readonly FoodGroup[] = [
         shelfLifeDays: 7,
         contains: ['meat', 'dairy', 'gluten'],
       },
+      'head cheese': { aliases: 'brawn', aisle: 'deli', shelfLifeDays: 7, contains: ['meat', 'gluten'] },
+      'white pudding': { shelfLifeDays: 7, contains: ['meat', 'gluten', 'dairy'] },
+      aspic: { aisle: 'deli', shelfLifeDays: 4 },
       'chinese sausage': { aliases: 'lap cheong', contains: ['meat', 'gluten'] },
       'black pudding': {
         aliases: 'blood sausage, morcilla',
@@ -370,6 +403,7 @@ export const MEAT_GROUPS: readonly FoodGroup[] = [
       },
       schnitzel: { aliases: 'pork schnitzel', picture: 'steak' },
       meatloaf: { picture: 'steak', aisle: 'deli', shelfLifeDays: 4 },
+      kebab: { aliases: 'doner kebab, kofta', picture: 'meat-on-bone', aisle: 'meat', shelfLifeDays: 2 },
     },
   },
 ];

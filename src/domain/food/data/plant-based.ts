@@ -19,6 +19,11 @@ export const PLANT_BASED_GROUPS: readonly FoodGroup[] = [
         unit: 'l',
         contains: ['gluten', 'nuts'],
         kinds: {
+          'pistachio milk': { contains: ['nuts'] },
+          'walnut milk': { contains: ['nuts'] },
+          'flax milk': { contains: [] },
+          'gluten-free oat milk': { contains: [] },
+          'nut milk': { contains: ['nuts'] },
           'oat milk': { aliases: 'oat drink', brands: 'oatly', contains: ['gluten'] },
           'soy milk': { aliases: 'soy drink', contains: [] },
           'almond milk': { aliases: 'almond drink', brands: 'almond breeze', contains: ['nuts'] },
@@ -110,7 +115,8 @@ export const PLANT_BASED_GROUPS: readonly FoodGroup[] = [
       },
       'tofu puff': { aliases: 'fried tofu' },
       tempeh: {},
-      seitan: { aliases: 'wheat meat', contains: ['gluten'] },
+      'tempeh bacon': { picture: 'bacon', contains: ['gluten'] },
+      seitan: { aliases: 'wheat meat, mock duck', contains: ['gluten'] },
       natto: { contains: ['gluten'] },
       'textured vegetable protein': {
         aliases: 'tvp, soy chunk, soy mince',
@@ -144,6 +150,9 @@ export const PLANT_BASED_GROUPS: readonly FoodGroup[] = [
         picture: 'steak',
         contains: ['gluten', 'nuts'],
       },
+      'soy chorizo': { aliases: 'soyrizo', picture: 'sausage', contains: ['gluten'] },
+      'nut roast': { aliases: 'nut loaf', picture: 'pie', contains: ['gluten', 'nuts', 'egg', 'dairy'] },
+      'tofu skin': { aliases: 'yuba, bean curd sheet' },
       falafel: { picture: 'falafel', shelfLifeDays: 5, contains: ['gluten'] },
       'egg replacer': {
         aliases: 'flax egg',

@@ -75,6 +75,7 @@ export const QUALIFIERS: readonly Qualifier[] = [
       vegetable: 'separate',
       spice: 'same',
       drink: 'same',
+      'plant-protein': 'same',
     },
     overrides: { unit: 'g', gramsPerPiece: null },
   },
@@ -123,10 +124,10 @@ export const QUALIFIERS: readonly Qualifier[] = [
   {
     name: 'gluten-free',
     spellings: 'gluten free, glutenfree, gf',
-    isSharedByKinds: true,
+
     relations: { default: 'kind' },
     guaranteedDiets: ['gluten-free'],
-    uncertainDiets: ['vegan', 'nut-free'],
+    uncertainDiets: ['vegan', 'dairy-free', 'nut-free'],
   },
   {
     name: 'dairy-free',
@@ -151,5 +152,11 @@ export const QUALIFIERS: readonly Qualifier[] = [
     relations: { meat: 'separate', seafood: 'separate', default: 'kind' },
     guaranteedDiets: ['vegetarian'],
     uncertainDiets: ['gluten-free', 'dairy-free', 'nut-free'],
+  },
+  {
+    name: 'whole wheat',
+    spellings: 'whole wheat, wholewheat, wholemeal, whole grain, wholegrain',
+    relations: { bread: 'kind', pasta: 'kind', snack: 'kind', baking: 'kind' },
+    uncertainDiets: ['gluten-free'],
   },
 ];

@@ -13,12 +13,18 @@ export const SEAFOOD_GROUPS: readonly FoodGroup[] = [
       contains: ['fish'],
       gramsPerPiece: 150,
     },
+    provides: 'seafood',
     foods: {
       fish: {
         aliases: 'machli',
         kinds: {
           'white fish': {
             kinds: {
+              gurnard: {},
+              ling: {},
+              walleye: {},
+              'orange roughy': {},
+              brill: {},
               cod: { aliases: 'codfish, scrod, atlantic cod, pacific cod' },
               haddock: {},
               hake: {},
@@ -49,10 +55,17 @@ export const SEAFOOD_GROUPS: readonly FoodGroup[] = [
               skate: { aliases: 'skate wing' },
             },
           },
-          salmon: { aliases: 'atlantic salmon, sockeye salmon, king salmon, coho salmon' },
-          trout: { aliases: 'rainbow trout, sea trout, ocean trout, steelhead' },
-          'arctic char': {},
-          'tuna steak': { aliases: 'fresh tuna, ahi, ahi tuna, yellowfin tuna', provides: 'tuna' },
+          salmon: {
+            aliases: 'atlantic salmon, sockeye salmon, king salmon, coho salmon',
+            picture: 'fish-fillet',
+          },
+          trout: { aliases: 'rainbow trout, sea trout, ocean trout, steelhead', picture: 'fish-fillet' },
+          'arctic char': { picture: 'fish-fillet' },
+          'tuna steak': {
+            aliases: 'fresh tuna, ahi, ahi tuna, yellowfin tuna',
+            provides: 'tuna',
+            picture: 'fish-fillet',
+          },
           swordfish: {},
           mackerel: { aliases: 'bangda' },
           kingfish: { aliases: 'surmai, king mackerel, yellowtail' },
@@ -65,6 +78,14 @@ export const SEAFOOD_GROUPS: readonly FoodGroup[] = [
         },
       },
       eel: {},
+      shark: {},
+      marlin: {},
+      sturgeon: {},
+      milkfish: {},
+      hilsa: {},
+      'bombay duck': { aliases: 'bombil' },
+      'fresh sardine': { provides: 'sardine', gramsPerPiece: 50 },
+      sprat: { gramsPerPiece: 10 },
       whitebait: { aliases: 'smelt', gramsPerPiece: null },
     },
   },
@@ -79,6 +100,7 @@ export const SEAFOOD_GROUPS: readonly FoodGroup[] = [
       picture: 'oyster',
       contains: ['fish'],
     },
+    provides: 'seafood, shellfish',
     foods: {
       shrimp: {
         aliases: 'prawn, jhinga',
@@ -107,8 +129,10 @@ export const SEAFOOD_GROUPS: readonly FoodGroup[] = [
       octopus: { picture: 'octopus' },
       'sea urchin': { aliases: 'uni' },
       conch: {},
-      snail: { aliases: 'escargot' },
-      'mixed seafood': { aliases: 'seafood mix, seafood, marinara mix, shellfish', picture: 'shrimp' },
+      whelk: { aliases: 'winkle' },
+      abalone: {},
+      seafood: { aliases: 'seafood mix, mixed seafood, marinara mix', picture: 'shrimp' },
+      shellfish: { picture: 'shrimp' },
     },
   },
   // Canned fish
@@ -157,14 +181,17 @@ export const SEAFOOD_GROUPS: readonly FoodGroup[] = [
       contains: ['fish'],
     },
     foods: {
-      'smoked salmon': { aliases: 'lox, gravlax, gravadlax' },
+      'smoked salmon': { aliases: 'lox, gravlax, gravadlax', picture: 'fish-fillet' },
       'smoked mackerel': {},
       'smoked haddock': { aliases: 'finnan haddie', shelfLifeDays: 4 },
-      'smoked trout': {},
+      'smoked trout': { picture: 'fish-fillet' },
       kipper: { aliases: 'smoked herring', unit: 'pcs' },
       'pickled herring': { aliases: 'rollmop', shelfLifeDays: 60 },
       'salt cod': { aliases: 'bacalao, bacalhau, saltfish', shelfLifeDays: 180 },
-      'fish roe': { aliases: 'roe, salmon roe, tobiko, masago, ikura', kinds: { caviar: {} } },
+      'fish roe': {
+        aliases: 'roe, salmon roe, tobiko, masago, ikura, salmon caviar, red caviar, cod roe',
+        kinds: { caviar: {} },
+      },
       bottarga: { shelfLifeDays: 180 },
       'bonito flake': {
         aliases: 'katsuobushi, dried bonito flake',
@@ -185,6 +212,8 @@ export const SEAFOOD_GROUPS: readonly FoodGroup[] = [
         contains: ['fish', 'gluten', 'egg', 'dairy'],
       },
       'fish cake': { unit: 'pcs', shelfLifeDays: 3, contains: ['fish', 'gluten', 'egg', 'dairy'] },
+      'crab cake': { picture: 'crab', unit: 'pcs', contains: ['fish', 'gluten', 'egg', 'dairy'] },
+      'fish ball': { contains: ['fish', 'gluten', 'egg'] },
       'breaded fish': {
         aliases: 'battered fish',
         aisle: 'frozen',
@@ -198,6 +227,23 @@ export const SEAFOOD_GROUPS: readonly FoodGroup[] = [
         shelfLifeDays: 180,
         contains: ['fish', 'gluten', 'egg', 'dairy'],
       },
+    },
+  },
+  // Others
+  {
+    defaults: {
+      category: 'seafood',
+      aisle: 'seafood',
+      unit: 'g',
+      location: 'fridge',
+      shelfLifeDays: 2,
+      picture: 'fish',
+      contains: ['fish'],
+    },
+    foods: {
+      'fish bone': { aliases: 'fish head', gramsPerPiece: null },
+      'squid ink': { aliases: 'cuttlefish ink', picture: 'squid', shelfLifeDays: 180 },
+      snail: { aliases: 'escargot' },
     },
   },
 ];

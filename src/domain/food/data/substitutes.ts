@@ -130,4 +130,13 @@ export const ONE_WAY_SUBSTITUTES: Record<string, string> = {
 };
 
 /** Foods whose kinds can all stand in for one another, such as penne for spaghetti. */
-export const INTERCHANGEABLE_FAMILIES = `tomato, bell pepper, chili pepper, cucumber, eggplant, squash, broccoli, cabbage, green bean, onion, potato, carrot, beet, radish, lettuce, spinach, kale, mushroom, dried mushroom, apple, pear, lemon, lime, orange, mandarin, melon, berry, raisin, date, basil, parsley, paprika, cumin, cinnamon, cardamom, chili powder, red pepper flake, dried chili, mixed herb, steak, stewing beef, sausage, bacon, ham, white fish, shrimp, milk, cream, yogurt, blue cheese, swiss cheese, mozzarella, plant milk, dairy-free yogurt, tofu, bean, dried bean, lentil, split pea, nut, nut butter, rice, oat, couscous, pasta, noodle, bread, bread roll, tortilla, flatbread, breadcrumb, flour, yeast, chocolate, sugar, brown sugar, vanilla extract, vinegar, mustard, hot sauce, soy sauce, miso, curry paste, pesto, olive, pickle, jam, stock, cracker, coffee, rice wine, sparkling wine, beer, whiskey, brandy`;
+export const INTERCHANGEABLE_FAMILIES = `
+  tomato, bell pepper, chili pepper, cucumber, eggplant, squash, broccoli, cabbage, green bean, onion,
+  potato, carrot, beet, radish, lettuce, spinach, kale, mushroom, dried mushroom, apple, pear, lemon, lime,
+  orange, mandarin, melon, berry, raisin, date, basil, parsley, paprika, cumin, cinnamon, cardamom,
+  chili powder, red pepper flake, dried chili, mixed herb, steak, stewing beef, sausage, bacon, ham,
+  white fish, shrimp, milk, cream, yogurt, blue cheese, swiss cheese, mozzarella, plant milk,
+  dairy-free yogurt, tofu, bean, dried bean, lentil, split pea, nut, nut butter, rice, oat, couscous, pasta,
+  noodle, bread, bread roll, tortilla, flatbread, breadcrumb, flour, yeast, chocolate, sugar, brown sugar,
+  vanilla extract, vinegar, mustard, hot sauce, soy sauce, miso, curry paste, pesto, olive, pickle, jam,
+  stock, cracker, coffee, rice wine, sparkling wine, beer, whiskey, brandy`;

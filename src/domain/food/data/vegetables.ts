@@ -21,6 +21,8 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
         gramsPerPiece: 120,
         gramsPerMl: 0.75,
         kinds: {
+          'oxheart tomato': {},
+          'campari tomato': { gramsPerPiece: 45 },
           'cherry tomato': {
             aliases: 'baby tomato, cocktail tomato',
             unit: 'g',
@@ -40,17 +42,19 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
       tomatillo: { picture: 'green-apple', shelfLifeDays: 14, gramsPerPiece: 35 },
       'bell pepper': {
         aliases: 'capsicum, sweet pepper, peppers, sweet bell pepper, shimla mirch, mixed peppers',
+        provides: 'vegetable',
         picture: 'bell-pepper',
         shelfLifeDays: 10,
         gramsPerPiece: 150,
         kinds: {
           'red bell pepper': {
             aliases: 'red pepper, red capsicum, sweet red pepper, red sweet pepper, sweet red bell pepper',
+            picture: 'red-bell-pepper',
           },
           'green bell pepper': { aliases: 'green pepper, green capsicum, sweet green pepper' },
           'yellow bell pepper': { aliases: 'yellow pepper, yellow capsicum, sweet yellow pepper' },
           'orange bell pepper': { aliases: 'orange pepper, orange capsicum' },
-          'romano pepper': { aliases: 'pointed pepper' },
+          'romano pepper': { aliases: 'pointed pepper', picture: 'red-bell-pepper' },
         },
       },
       'chili pepper': {
@@ -87,16 +91,22 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
           'kirby cucumber': { aliases: 'pickling cucumber', gramsPerPiece: 100 },
         },
       },
-      zucchini: { aliases: 'courgette, baby marrow', picture: 'cucumber', gramsPerPiece: 200 },
+      zucchini: {
+        aliases: 'courgette, baby marrow',
+        provides: 'vegetable',
+        picture: 'cucumber',
+        gramsPerPiece: 200,
+      },
       'summer squash': {
         aliases: 'yellow squash, crookneck squash',
         picture: 'cucumber',
         gramsPerPiece: 200,
         kinds: { 'pattypan squash': { aliases: 'pattypan, button squash', gramsPerPiece: 60 } },
       },
-      'vegetable marrow': { picture: 'cucumber' },
+      'vegetable marrow': { aliases: 'marrow', picture: 'cucumber' },
       eggplant: {
-        aliases: 'aubergine, brinjal, baingan, italian eggplant, globe eggplant',
+        aliases: 'aubergine, brinjal, baingan, italian eggplant, globe eggplant, baigan',
+        provides: 'vegetable',
         picture: 'eggplant',
         gramsPerPiece: 350,
         gramsPerMl: 0.35,
@@ -107,11 +117,18 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
       },
       squash: {
         aliases: 'winter squash',
+        provides: 'vegetable',
         picture: 'pumpkin',
         location: 'pantry',
         shelfLifeDays: 60,
         gramsPerPiece: 1000,
         kinds: {
+          'gem squash': { gramsPerPiece: 300 },
+          'buttercup squash': {},
+          'hubbard squash': {},
+          'red kuri squash': { aliases: 'hokkaido pumpkin' },
+          'honeynut squash': { gramsPerPiece: 400 },
+          calabaza: {},
           'butternut squash': { aliases: 'butternut, butternut pumpkin' },
           'acorn squash': { gramsPerPiece: 600 },
           kabocha: { aliases: 'japanese pumpkin, kent pumpkin' },
@@ -126,30 +143,43 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
         shelfLifeDays: 21,
         gramsPerPiece: 200,
       },
-      'bottle gourd': { aliases: 'lauki, doodhi, calabash', picture: 'cucumber' },
+      'bottle gourd': { aliases: 'lauki, doodhi, calabash, ghiya, dudhi', picture: 'cucumber' },
       'bitter melon': { aliases: 'bitter gourd, karela', picture: 'cucumber' },
       'ridge gourd': { aliases: 'turai, luffa', picture: 'cucumber' },
+      'snake gourd': { picture: 'cucumber' },
+      'pointed gourd': { aliases: 'parwal', picture: 'cucumber', unit: 'g' },
+      tinda: { aliases: 'apple gourd', picture: 'green-apple' },
       'ivy gourd': { aliases: 'tindora, tendli', picture: 'cucumber', unit: 'g' },
       'winter melon': { aliases: 'ash gourd', picture: 'melon' },
       okra: {
-        aliases: "bhindi, lady's finger, ladies finger",
+        aliases: "bhindi, lady's finger, ladies finger, lady finger, bamia",
         picture: 'pea-pod',
         unit: 'g',
         shelfLifeDays: 4,
         gramsPerPiece: 12,
       },
       corn: {
-        aliases: 'sweetcorn, corn kernel, sweet corn kernel, maize, makai, frozen corn, canned corn',
+        aliases: 'sweetcorn, corn kernel, sweet corn kernel, maize, makai',
+        provides: 'canned corn',
         picture: 'corn',
         unit: 'g',
         shelfLifeDays: 5,
         gramsPerPiece: 150,
         gramsPerMl: 0.68,
-        kinds: { 'corn on the cob': { aliases: 'corn cob, ear of corn, bhutta', unit: 'pcs' } },
+        kinds: {
+          'canned corn': {
+            aisle: 'canned',
+            unit: 'pack',
+            location: 'pantry',
+            shelfLifeDays: 730,
+            gramsPerPiece: null,
+          },
+          'corn on the cob': { aliases: 'corn cob, ear of corn, bhutta', unit: 'pcs' },
+        },
       },
       'baby corn': { picture: 'corn', unit: 'g' },
       avocado: {
-        aliases: 'hass avocado, avocado pear, avo',
+        aliases: 'hass avocado, avocado pear, avo, mashed avocado',
         picture: 'avocado',
         location: 'counter',
         shelfLifeDays: 4,
@@ -157,6 +187,7 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
       },
       broccoli: {
         aliases: 'calabrese, broccoli crown',
+        provides: 'vegetable',
         picture: 'broccoli',
         gramsPerPiece: 350,
         gramsPerMl: 0.38,
@@ -165,7 +196,8 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
       'broccoli rabe': { aliases: 'rapini, broccoli raab', picture: 'broccoli', unit: 'g' },
       'chinese broccoli': { aliases: 'gai lan, kai lan', picture: 'broccoli', unit: 'g' },
       cauliflower: {
-        aliases: 'gobi, phool gobi, cauli',
+        aliases: 'gobi, phool gobi, cauli, gobhi, cauliflower steak',
+        provides: 'vegetable',
         picture: 'cauliflower',
         gramsPerPiece: 600,
         gramsPerMl: 0.45,
@@ -177,8 +209,10 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
         unit: 'g',
         shelfLifeDays: 4,
       },
+      'zucchini noodle': { aliases: 'zoodle, courgetti', picture: 'cucumber', unit: 'g', shelfLifeDays: 3 },
       cabbage: {
         aliases: 'patta gobi, band gobi, green cabbage, white cabbage, cabbage leaf',
+        provides: 'vegetable',
         picture: 'cabbage',
         shelfLifeDays: 30,
         gramsPerPiece: 900,
@@ -192,6 +226,7 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
       },
       'brussels sprout': {
         aliases: 'brussel sprout',
+        provides: 'vegetable',
         picture: 'cabbage',
         unit: 'g',
         shelfLifeDays: 10,
@@ -208,13 +243,20 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
         gramsPerPiece: 250,
       },
       'fennel frond': { aliases: 'fennel leaf, fennel top', picture: 'herb', unit: 'g' },
-      asparagus: { picture: 'green-onion', unit: 'g', shelfLifeDays: 4, gramsPerPiece: 18 },
+      asparagus: {
+        provides: 'vegetable',
+        picture: 'green-onion',
+        unit: 'g',
+        shelfLifeDays: 4,
+        gramsPerPiece: 18,
+      },
       artichoke: { aliases: 'globe artichoke', picture: 'cabbage', gramsPerPiece: 130 },
       cardoon: {},
-      nopal: { aliases: 'nopales, cactus paddle' },
+      nopal: { aliases: 'cactus paddle' },
       'moringa pod': { aliases: 'drumstick pod', picture: 'pea-pod' },
       'green bean': {
         aliases: 'string bean, french bean, snap bean, fine bean',
+        provides: 'vegetable',
         picture: 'pea-pod',
         unit: 'g',
         gramsPerMl: 0.45,
@@ -227,14 +269,28 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
       },
       'cluster bean': { aliases: 'gawar', picture: 'pea-pod', unit: 'g' },
       pea: {
-        aliases: 'green pea, garden pea, english pea, sweet pea, matar, frozen pea, petit pois',
+        aliases:
+          'green pea, garden pea, english pea, sweet pea, matar, frozen pea, petit pois, mutter, mattar',
+        provides: 'vegetable',
         picture: 'pea-pod',
         aisle: 'frozen',
         unit: 'g',
         shelfLifeDays: 180,
       },
-      'snow pea': { aliases: 'mangetout', picture: 'pea-pod', unit: 'g', shelfLifeDays: 5 },
-      'sugar snap pea': { aliases: 'snap pea, sugar snap', picture: 'pea-pod', unit: 'g', shelfLifeDays: 5 },
+      'snow pea': {
+        aliases: 'mangetout',
+        provides: 'vegetable',
+        picture: 'pea-pod',
+        unit: 'g',
+        shelfLifeDays: 5,
+      },
+      'sugar snap pea': {
+        aliases: 'snap pea, sugar snap',
+        provides: 'vegetable',
+        picture: 'pea-pod',
+        unit: 'g',
+        shelfLifeDays: 5,
+      },
       edamame: {
         aliases: 'edamame bean',
         picture: 'pea-pod',
@@ -250,15 +306,21 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
         gramsPerMl: 0.4,
       },
       'alfalfa sprout': { aliases: 'alfalfa', picture: 'seedling', unit: 'g', shelfLifeDays: 4 },
+      'broccoli sprout': { picture: 'seedling', unit: 'g', shelfLifeDays: 4 },
+      wheatgrass: { picture: 'seedling', unit: 'g', contains: ['gluten'] },
       'mixed vegetable': {
         aliases: 'mixed veg, frozen vegetable, frozen veg, vegetable medley, mixed veggie, frozen veggie',
+        provides: 'vegetable',
         picture: 'broccoli',
         aisle: 'frozen',
         unit: 'g',
         shelfLifeDays: 180,
       },
+      vegetable: { aliases: 'veg, veggie', picture: 'broccoli', unit: 'g' },
+      'root vegetable': { aliases: 'root veg', picture: 'carrot', unit: 'g', shelfLifeDays: 21 },
       'stir-fry vegetable': {
         aliases: 'stir-fry veg, stir-fry mix',
+        provides: 'vegetable',
         picture: 'broccoli',
         unit: 'g',
         shelfLifeDays: 4,
@@ -282,7 +344,7 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
     },
     foods: {
       onion: {
-        aliases: 'pyaz, pyaaz, kanda, cooking onion',
+        aliases: 'pyaz, pyaaz, kanda, cooking onion, piyaz',
         provides: 'yellow onion',
         picture: 'onion',
         gramsPerPiece: 150,
@@ -325,6 +387,7 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
         picture: 'garlic',
         shelfLifeDays: 60,
         gramsPerPiece: 5,
+        kinds: { 'elephant garlic': { gramsPerPiece: 25 } },
       },
       'black garlic': { picture: 'garlic' },
       'garlic scape': { picture: 'green-onion', location: 'fridge', shelfLifeDays: 14 },
@@ -353,7 +416,7 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
       },
       horseradish: { aliases: 'horseradish root', picture: 'ginger', unit: 'g', location: 'fridge' },
       potato: {
-        aliases: 'aloo, spud, batata, white potato, all-purpose potato',
+        aliases: 'aloo, spud, batata, white potato, all-purpose potato, alu, roasting potato, jacket potato',
         gramsPerPiece: 170,
         kinds: {
           'russet potato': {
@@ -375,6 +438,7 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
       },
       'sweet potato': {
         aliases: 'kumara, shakarkandi',
+        provides: 'root vegetable',
         picture: 'sweet-potato',
         shelfLifeDays: 21,
         gramsPerPiece: 200,
@@ -385,6 +449,7 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
       taro: { aliases: 'arbi, taro root, eddoe, colocasia', shelfLifeDays: 10 },
       carrot: {
         aliases: 'gajar',
+        provides: 'vegetable, root vegetable',
         picture: 'carrot',
         location: 'fridge',
         shelfLifeDays: 21,
@@ -392,9 +457,16 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
         gramsPerMl: 0.53,
         kinds: { 'baby carrot': { unit: 'g', gramsPerPiece: 10 } },
       },
-      parsnip: { picture: 'carrot', location: 'fridge', shelfLifeDays: 21, gramsPerPiece: 120 },
+      parsnip: {
+        provides: 'vegetable, root vegetable',
+        picture: 'carrot',
+        location: 'fridge',
+        shelfLifeDays: 21,
+        gramsPerPiece: 120,
+      },
       beet: {
         aliases: 'beetroot, chukandar',
+        provides: 'root vegetable',
         picture: 'beet',
         location: 'fridge',
         shelfLifeDays: 21,
@@ -403,12 +475,18 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
       },
       turnip: {
         aliases: 'shalgam',
+        provides: 'root vegetable',
         picture: 'beet',
         location: 'fridge',
         shelfLifeDays: 21,
         gramsPerPiece: 150,
       },
-      rutabaga: { aliases: 'swede, neep, yellow turnip', picture: 'beet', gramsPerPiece: 600 },
+      rutabaga: {
+        aliases: 'swede, neep, yellow turnip',
+        provides: 'root vegetable',
+        picture: 'beet',
+        gramsPerPiece: 600,
+      },
       radish: {
         aliases: 'breakfast radish',
         picture: 'beet',
@@ -420,7 +498,12 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
           'watermelon radish': { gramsPerPiece: 150 },
         },
       },
-      'celery root': { aliases: 'celeriac', location: 'fridge', gramsPerPiece: 600 },
+      'celery root': {
+        aliases: 'celeriac',
+        provides: 'root vegetable',
+        location: 'fridge',
+        gramsPerPiece: 600,
+      },
       'jerusalem artichoke': {
         aliases: 'sunchoke',
         picture: 'ginger',
@@ -460,6 +543,7 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
       contains: [],
       gramsPerMl: 0.15,
     },
+    provides: 'leafy green',
     foods: {
       lettuce: {
         aliases: 'lettuce leaf, lettuce heart',
@@ -469,7 +553,9 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
         gramsPerPiece: 400,
         gramsPerMl: 0.2,
         kinds: {
-          romaine: { aliases: 'cos, romaine heart, heart of romaine, romaine leaf' },
+          romaine: {
+            aliases: 'cos, romaine heart, heart of romaine, romaine leaf, romaine lettuce, cos lettuce',
+          },
           'iceberg lettuce': { aliases: 'iceberg' },
           'butter lettuce': {
             aliases: 'butterhead lettuce, bibb lettuce, boston lettuce, round lettuce',
@@ -481,7 +567,7 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
       },
       'salad green': {
         aliases:
-          'mixed green, salad leaf, mixed leaf, mesclun, spring mix, salad mix, mixed salad, mixed salad green, mixed salad leaf, baby green, bagged salad, green salad',
+          'mixed green, salad leaf, mixed leaf, mesclun, spring mix, salad mix, mixed salad, mixed salad green, mixed salad leaf, baby green, bagged salad, green salad, salad',
         picture: 'salad',
       },
       spinach: {
@@ -507,6 +593,7 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
       'dandelion green': { aliases: 'dandelion leaf' },
       'bok choy': {
         aliases: 'pak choi, bok choi, pak choy, buk choy',
+        provides: 'vegetable',
         unit: 'pcs',
         gramsPerPiece: 150,
         gramsPerMl: 0.3,
@@ -514,8 +601,12 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
       'choy sum': { aliases: 'yu choy' },
       'water spinach': { aliases: 'kangkong, ong choy' },
       'amaranth leaf': { aliases: 'callaloo, chaulai' },
-      'fenugreek leaf': { aliases: 'methi, methi leaf' },
-      endive: { aliases: 'belgian endive, witlof, chicory, endive leaf', unit: 'pcs', gramsPerPiece: 100 },
+      'fenugreek leaf': { aliases: 'methi leaf, fresh methi, fresh fenugreek' },
+      endive: {
+        aliases: 'belgian endive, witlof, chicory, endive leaf, witloof',
+        unit: 'pcs',
+        gramsPerPiece: 100,
+      },
       escarole: { unit: 'pcs', gramsPerPiece: 400 },
       frisée: { aliases: 'curly endive, frisée lettuce', unit: 'pcs', gramsPerPiece: 250 },
       radicchio: {
@@ -529,12 +620,14 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
       mizuna: {},
       tatsoi: {},
       purslane: {},
+      chickweed: {},
       mâche: { aliases: "lamb's lettuce, corn salad" },
       nettle: { aliases: 'stinging nettle' },
       'pea shoot': { aliases: 'pea tendril', picture: 'seedling' },
       microgreen: { picture: 'seedling' },
       'wild garlic': { aliases: 'ramson' },
-      'coleslaw mix': { aliases: 'slaw mix', picture: 'cabbage', gramsPerMl: 0.3 },
+      'leafy green': { aliases: 'greens' },
+      'radish leaf': { aliases: 'radish green, radish top' },
     },
   },
   // Mushrooms
@@ -567,12 +660,20 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
           },
           'shiitake mushroom': { aliases: 'shiitake, shitake, shiitake mushroom cap' },
           'oyster mushroom': {},
+          "lion's mane mushroom": { aliases: "lion's mane" },
+          'straw mushroom': {},
           'king oyster mushroom': { aliases: 'king trumpet mushroom', gramsPerPiece: 80 },
           'enoki mushroom': { aliases: 'enoki', gramsPerPiece: null },
           'maitake mushroom': { aliases: 'maitake, hen of the woods' },
           'shimeji mushroom': { aliases: 'shimeji, beech mushroom' },
           'wild mushroom': {
             kinds: {
+              'lobster mushroom': {},
+              'hedgehog mushroom': {},
+              puffball: {},
+              'chicken of the woods': {},
+              'black trumpet mushroom': {},
+              matsutake: {},
               chanterelle: { aliases: 'girolle' },
               morel: {},
               porcini: { aliases: 'cep' },
@@ -611,7 +712,7 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
     foods: {
       'canned tomato': {
         aliases:
-          'chopped tomatoes in juice, crushed tomato, whole peeled tomato, peeled plum tomato, stewed tomato, fire-roasted tomato, petite diced tomato',
+          'crushed tomato, whole peeled tomato, peeled plum tomato, stewed tomato, fire-roasted tomato, petite diced tomato',
         brands: 'mutti, ro-tel',
         gramsPerMl: 1,
       },
@@ -650,6 +751,23 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
           hijiki: {},
         },
       },
+    },
+  },
+  // Others
+  {
+    defaults: {
+      category: 'vegetable',
+      aisle: 'produce',
+      unit: 'g',
+      location: 'fridge',
+      shelfLifeDays: 5,
+      picture: 'leafy-green',
+      contains: [],
+    },
+    foods: {
+      'coleslaw mix': { aliases: 'slaw mix', picture: 'cabbage', gramsPerMl: 0.3 },
+      'carrot top': { aliases: 'carrot green' },
+      'banana leaf': {},
     },
   },
 ];
