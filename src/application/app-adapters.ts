@@ -1,5 +1,6 @@
 import type { AuthService } from '@domain/account/auth-service';
 import type { Connectivity } from '@domain/device/connectivity';
+import type { SaveJsonFile } from '@domain/device/file-saver';
 import type { KeyValueStore } from '@domain/device/key-value-store';
 import type { HouseholdRepository } from '@domain/household/household-repository';
 import type { MealSuggester } from '@domain/recipe/meal-suggester';
@@ -17,6 +18,7 @@ export interface AppAdapters {
   photoScanner: PhotoScanner;
   /** Settings of the device, which outlive a sign-out. */
   preferences: KeyValueStore;
+  saveJsonFile: SaveJsonFile;
   createId: () => string;
   getTimeZone: () => string | null;
   openRepository: (userId: string) => Promise<HouseholdRepository>;

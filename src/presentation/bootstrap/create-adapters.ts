@@ -6,6 +6,7 @@ import type { Camera } from '@application/scan/camera';
 import type { IdTokenProvider } from '@domain/account/auth-service';
 import { photoFiles } from '@infrastructure/camera/photo-files';
 import { createConnectivity } from '@infrastructure/connectivity/connectivity';
+import { saveJsonFile } from '@infrastructure/files/save-json-file';
 import { createAuthService } from '@infrastructure/firebase/auth-service';
 import type { FirebaseClient } from '@infrastructure/firebase/firebase-client';
 import { createMealSuggester } from '@infrastructure/firebase/meal-suggester';
@@ -29,6 +30,7 @@ export function createAdapters({ firebase, idTokenProvider, camera }: EntryDepen
     photoFiles,
     photoScanner: createPhotoScanner(firebase.functions),
     preferences: AsyncStorage,
+    saveJsonFile,
     createId: randomUUID,
     getTimeZone: () => getCalendars()[0].timeZone,
     openRepository: (userId) =>

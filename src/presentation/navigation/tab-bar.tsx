@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLayout } from '@presentation/base/hooks/use-layout';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { RADIUS, SIZE, SPACE } from '@presentation/base/theme/tokens';
+import { BrandMark } from '@presentation/base/widgets/brand-mark';
 import { Icon } from '@presentation/base/widgets/icon';
 import { Pressable } from '@presentation/base/widgets/pressable';
 import { Text } from '@presentation/base/widgets/text';
@@ -28,15 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <View role="navigation" style={[isWide ? styles.rail : styles.bar, insetStyle]}>
       {isWide && (
         <View style={styles.brand}>
-          <Image
-            source={require('@assets/brand/icon.png')}
-            style={styles.brandIcon}
-            accessibilityLabel=""
-            aria-hidden
-          />
-          <Text variant="title" maxFontSizeMultiplier={1}>
-            {strings.common.appName}
-          </Text>
+          <BrandMark />
         </View>
       )}
       <View role="tablist" style={isWide ? styles.railTabs : styles.barTabs}>
@@ -91,6 +83,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS.lg,
   },
   selectedRailTab: { backgroundColor: colors.primaryFill },
-  brand: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingHorizontal: SPACE.sm },
-  brandIcon: { width: 38, height: 38, borderRadius: 10 },
+  brand: { paddingHorizontal: SPACE.sm },
 }));

@@ -1,0 +1,6 @@
+import type { Result } from '@core/result';
+
+export type FileSaveResult = Result<void, 'cancelled' | 'failed'>;
+
+/** Saves JSON text outside the app, at a place that the user controls. */
+export type SaveJsonFile = (fileName: string, json: string) => Promise<FileSaveResult>;
