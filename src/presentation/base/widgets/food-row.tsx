@@ -12,6 +12,7 @@ interface FoodRowProps {
   /** Badges and captions under the name. */
   details?: ReactNode;
   amount?: string;
+  hasStrikethrough?: boolean;
   /** Controls beside the row's own touch target, such as a checkbox or a stepper. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -23,6 +24,7 @@ export function FoodRow({
   name,
   details,
   amount = '',
+  hasStrikethrough = false,
   leading,
   trailing,
   action,
@@ -32,7 +34,9 @@ export function FoodRow({
     <>
       <FoodTile name={name} />
       <View style={styles.texts}>
-        <Text variant="rowTitle">{formatFoodName(name)}</Text>
+        <Text variant="rowTitle" style={hasStrikethrough && styles.strikethrough}>
+          {formatFoodName(name)}
+        </Text>
         {details ? <View style={styles.details}>{details}</View> : null}
       </View>
       <AmountPill label={amount} />
@@ -68,6 +72,7 @@ const styles = StyleSheet.create({
   startInset: { paddingLeft: SPACE.md },
   endInset: { paddingRight: SPACE.md },
   texts: { flex: 1, gap: 2 },
+  strikethrough: { textDecorationLine: 'line-through' },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
   trailing: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.sm },
 });

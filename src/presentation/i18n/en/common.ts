@@ -20,6 +20,7 @@ export const common = {
   keepEditing: 'Keep editing',
   loading: 'Loading',
   needsConnection: 'Needs a connection',
+  offline: 'Offline, syncs later',
   save: 'Save',
   tryAgain: 'Try again',
   undo: 'Undo',
