@@ -2,6 +2,7 @@ import isEqual from 'lodash/isEqual';
 import { roundQuantity } from '@domain/amount/amount';
 import type { Unit } from '@domain/amount/unit';
 import type { LocalDate } from '@domain/calendar/local-date';
+import { isKindOf } from '@domain/food/match-food';
 import { normalizeName } from '@domain/food/normalize-name';
 import { putRow, type PutChange } from '@domain/household/row-change';
 import { LIMITS } from '@domain/validation/limits';
@@ -15,7 +16,7 @@ export interface IncomingItem extends Pick<
 > {
   /** Null takes the existing row's unit, or "pcs" for a new row. */
   unit: Unit | null;
-  /** The food may already be listed at this location, in which case it is not added a second time. */
+  /** The food may already be listed, in which case it is not added a second time. */
   isRecount?: boolean;
   /** The user's answer to an "expiry-conflict" outcome. */
   replacesExpired?: boolean;
@@ -64,17 +65,14 @@ function selectEarlierDate(a: LocalDate, b: LocalDate): LocalDate {
   return a < b ? a : b;
 }
 
-function recountItem(listedItems: readonly InventoryItem[], incoming: IncomingItem): MergeOutcome | null {
-  const comparableItem = findMergeTarget(listedItems, incoming);
-  const previous = comparableItem ?? listedItems[0];
-  if (!previous) return null;
-
-  const item = { ...previous, bestBefore: incoming.bestBefore ?? previous.bestBefore };
-  if (comparableItem) {
-    // A photo can hide food but cannot invent it, so a recount only raises a quantity.
-    item.quantity = combineKnown(previous.quantity, incoming.quantity, Math.max);
-    item.unit = resolveMergedUnit(previous, incoming);
-  }
+/** A photo can hide food but cannot invent it, so a recount only raises a quantity. */
+function recountItem(previous: InventoryItem, incoming: IncomingItem): MergeOutcome {
+  const item = {
+    ...previous,
+    quantity: combineKnown(previous.quantity, incoming.quantity, Math.max),
+    unit: resolveMergedUnit(previous, incoming),
+    bestBefore: incoming.bestBefore ?? previous.bestBefore,
+  };
   return { type: 'recounted', previous, item };
 }
 
@@ -100,18 +98,27 @@ function addToItem(previous: InventoryItem, incoming: IncomingItem, today: Local
   return { type: 'merged', previous, item: { ...previous, quantity, unit, bestBefore } };
 }
 
+/** Finds a row of the food `name` or of a kind of it: a photo says "cheese" where the row says "cheddar". */
+export function findListedItem(inventory: readonly InventoryItem[], name: string): InventoryItem | undefined {
+  const normalizedName = normalizeName(name);
+  return inventory.find(
+    (item) => item.normalizedName === normalizedName || isKindOf(item.normalizedName, normalizedName),
+  );
+}
+
 function mergeItem(
-  sameFoodItems: readonly InventoryItem[],
+  inventory: readonly InventoryItem[],
   incoming: IncomingItem,
   context: MergeContext,
 ): MergeOutcome {
-  if (incoming.isRecount) {
-    const listedItems = sameFoodItems.filter((item) => item.location === incoming.location);
-    const outcome = recountItem(listedItems, incoming);
-    if (outcome) return outcome;
-  }
+  const normalizedName = normalizeName(incoming.name);
+  const sameFoodItems = inventory.filter((item) => item.normalizedName === normalizedName);
   const target = findMergeTarget(sameFoodItems, incoming);
-  if (target) return addToItem(target, incoming, context.today);
+  if (target)
+    return incoming.isRecount ? recountItem(target, incoming) : addToItem(target, incoming, context.today);
+
+  const listedItem = incoming.isRecount && findListedItem(inventory, incoming.name);
+  if (listedItem) return { type: 'recounted', previous: listedItem, item: listedItem };
   return { type: 'created', item: createItem(incoming, context.createId()) };
 }
 
@@ -122,18 +129,13 @@ export function mergeItems(
   context: MergeContext,
 ): MergePlan {
   const changedItems = new Map<string, InventoryItem>();
+  let currentItems = inventory;
 
   const outcomes = incomingItems.map((incoming) => {
-    const normalizedName = normalizeName(incoming.name);
-    const isSameFood = (item: InventoryItem): boolean => item.normalizedName === normalizedName;
-    const sameFoodItems = [
-      ...[...changedItems.values()].filter(isSameFood),
-      ...inventory.filter((item) => isSameFood(item) && !changedItems.has(item.id)),
-    ];
-
-    const outcome = mergeItem(sameFoodItems, incoming, context);
-    if ('item' in outcome && !sameFoodItems.some((item) => isEqual(item, outcome.item))) {
+    const outcome = mergeItem(currentItems, incoming, context);
+    if ('item' in outcome && (outcome.type === 'created' || !isEqual(outcome.item, outcome.previous))) {
       changedItems.set(outcome.item.id, outcome.item);
+      currentItems = [outcome.item, ...currentItems.filter((item) => item.id !== outcome.item.id)];
     }
     return outcome;
   });

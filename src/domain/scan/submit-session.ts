@@ -1,7 +1,6 @@
 import isEqual from 'lodash/isEqual';
-import { normalizeName } from '@domain/food/normalize-name';
 import type { InventoryItem } from '@domain/inventory/inventory-item';
-import type { IncomingItem } from '@domain/inventory/merge-items';
+import { findListedItem, type IncomingItem } from '@domain/inventory/merge-items';
 import type { ReviewRow, ScanSession } from './scan-session';
 
 export function listKeptRows(session: ScanSession): ReviewRow[] {
@@ -22,16 +21,12 @@ export function toIncomingItem(session: ScanSession, row: ReviewRow): IncomingIt
   };
 }
 
-/** Returns the ticked rows whose food the inventory already lists at the same location. */
+/** Returns the ticked rows whose food the inventory already lists. */
 export function listAlreadyListedRows(
   session: ScanSession,
   inventory: readonly InventoryItem[],
 ): ReviewRow[] {
-  return listKeptRows(session).filter((row) => {
-    const normalizedName = normalizeName(row.name);
-    const location = row.location ?? session.location;
-    return inventory.some((item) => item.normalizedName === normalizedName && item.location === location);
-  });
+  return listKeptRows(session).filter((row) => findListedItem(inventory, row.name) !== undefined);
 }
 
 /** True when the process was killed after the inventory was written but before the draft was removed. */

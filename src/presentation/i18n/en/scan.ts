@@ -75,7 +75,7 @@ export const review = {
   recount: 'These are the same ones',
   upToDate: 'Your kitchen was already up to date',
   describeRecount: (count: number): string =>
-    `${count === 1 ? '1 food is' : `${count} foods are`} already listed here. Tick this so nothing is counted twice.`,
+    `${count === 1 ? '1 food is' : `${count} foods are`} already in your kitchen. Tick this so nothing is counted twice.`,
   describeUnsureSection: (count: number): string => (count === 1 ? 'Check this one' : 'Check these'),
   describeRemove: (name: string): string => `Remove ${name}`,
   describeKeep: (name: string): string => `Keep ${name}`,

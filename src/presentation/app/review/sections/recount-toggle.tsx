@@ -10,7 +10,7 @@ import { Pressable } from '@presentation/base/widgets/pressable';
 import { Text } from '@presentation/base/widgets/text';
 import { strings } from '@presentation/i18n/strings';
 
-/** Appears when the photo shows food that is already listed at that location. */
+/** Appears when the photo shows food that is already listed. */
 export function RecountToggle({
   session,
   onChange,
