@@ -1,5 +1,5 @@
 import { applyQualifiers, removeQualifiers } from './apply-qualifiers';
-import { CUTTING_NOTE, DESCRIPTOR_PHRASES, USAGE_NOTE } from './data/descriptors';
+import { CUTTING_NOTE, DESCRIPTOR_PHRASES } from './data/descriptors';
 import type { Food } from './food';
 import { lookUpTerm } from './food-index';
 import { singularizeWord } from './inflect-word';
@@ -51,12 +51,11 @@ function resolveName(name: string): Food | null {
   const words = tokenizeName(
     allWords
       .join(' ')
-      .replace(USAGE_NOTE, '')
       .replace(DESCRIPTOR_PHRASE, '')
       .replace(CUTTING_NOTE, '')
       .replace(VEGETABLE_PEPPER, 'bell pepper'),
   );
-  return resolveWords(words, lookUpTerm) ?? resolveWords(words, resolveCompound);
+  return resolveWords(words, lookUpTerm) ?? resolveCompound(allWords) ?? resolveWords(words, resolveCompound);
 }
 
 /** Resolves an inverted name ("milk, almond", "loin of pork") or a name followed by its synonym. */

@@ -16,7 +16,7 @@ function removeLatinAccents(text: string): string {
 
 /** Returns the form in which text is compared: lower case, single-spaced, without accents or apostrophes. */
 export function foldText(text: string): string {
-  const lowerCaseText = text.toLowerCase().replace(APOSTROPHES_AND_INVISIBLES, '');
+  const lowerCaseText = text.toLowerCase();
   const unaccentedText = NON_ASCII.test(lowerCaseText) ? removeLatinAccents(lowerCaseText) : lowerCaseText;
-  return unaccentedText.replace(/\s+/g, ' ').trim();
+  return unaccentedText.replace(APOSTROPHES_AND_INVISIBLES, '').replace(/\s+/g, ' ').trim();
 }

@@ -29,6 +29,11 @@ function isBrandWord(word: string, food: Food): boolean {
   );
 }
 
+function isPart(word: string, food: Food): boolean {
+  if (word === 'leaf' && food.provides.includes('leafy green')) return true;
+  return getWordSet(CATEGORY_PARTS[food.category]).has(word);
+}
+
 function isCategoryAdjective(word: string, food: Food): boolean {
   return getWordSet(CATEGORY_ADJECTIVES[food.category]).has(word);
 }
@@ -39,7 +44,7 @@ export function isTrailingDescriptor(word: string, food: Food): boolean {
   const canFollowName = word.endsWith('ed') || getWordSet(LABEL_ADJECTIVES).has(word);
   return (
     getWordSet(GENERAL_DESCRIPTORS).has(word) ||
-    getWordSet(CATEGORY_PARTS[food.category]).has(singularWord) ||
+    isPart(singularWord, food) ||
     (canFollowName && isCategoryAdjective(word, food)) ||
     MEASUREMENT.test(word) ||
     repeatsLineageName(singularWord, food)

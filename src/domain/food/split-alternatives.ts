@@ -10,10 +10,12 @@ function appendSharedSuffix(alternative: string, lastAlternative: string): strin
   return candidates.find(findFood) ?? alternative;
 }
 
-/** Completes "broth" with the first words of "chicken stock", when that names a food. */
+/** Completes "broth" with the first words of "chicken stock", when both then name the same food. */
 function prependSharedPrefix(alternative: string, firstAlternative: string): string {
   const candidate = [...firstAlternative.split(/\s+/).slice(0, -1), alternative].join(' ');
-  return findFood(candidate) ? candidate : alternative;
+  const food = findFood(candidate);
+  const isSynonym = food !== null && food === findFood(firstAlternative) && candidate !== firstAlternative;
+  return isSynonym ? candidate : alternative;
 }
 
 /** Splits "chicken or vegetable stock" into full names. Any other name is its own only alternative. */

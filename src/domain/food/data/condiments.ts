@@ -777,7 +777,8 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
             gramsPerMl: null,
             kinds: {
               'chicken bouillon cube': {
-                aliases: 'chicken stock cube, chicken bouillon, chicken stock powder, chicken base',
+                aliases:
+                  'chicken stock cube, chicken bouillon, chicken stock powder, chicken base, chicken cube',
                 provides: 'chicken stock',
               },
               'beef bouillon cube': {
@@ -786,7 +787,8 @@ export const CONDIMENT_GROUPS: readonly FoodGroup[] = [
                 provides: 'beef stock',
               },
               'vegetable bouillon cube': {
-                aliases: 'vegetable stock cube, vegetable bouillon, veg stock cube, vegetable stock powder',
+                aliases:
+                  'vegetable stock cube, vegetable bouillon, veg stock cube, vegetable stock powder, vegetable cube',
                 provides: 'vegetable stock',
                 contains: ['gluten'],
               },

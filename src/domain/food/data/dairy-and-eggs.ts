@@ -62,7 +62,9 @@ export const DAIRY_AND_EGG_GROUPS: readonly FoodGroup[] = [
           'sheep milk': { aliases: "sheep's milk" },
           'buffalo milk': {},
           'whole milk': { aliases: 'full-fat milk, full-cream milk' },
-          'low-fat milk': { aliases: 'semi-skimmed milk, reduced-fat milk, 2% milk, 1% milk, toned milk' },
+          'low-fat milk': {
+            aliases: 'semi-skimmed milk, reduced-fat milk, 2% milk, 1% milk, toned milk, semi-skimmed',
+          },
           'skim milk': { aliases: 'nonfat milk, fat-free milk' },
           'lactose-free milk': { brands: 'lactaid' },
           'long-life milk': { aliases: 'uht milk', location: 'pantry', shelfLifeDays: 180 },

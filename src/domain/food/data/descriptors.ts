@@ -9,11 +9,11 @@ export const GENERAL_DESCRIPTORS = `
   large, medium, small, big, little, tiny, jumbo, giant, size, sized, thick, thin, long, inch, cm, mm,
   fresh, freshly, ripe, overripe, firm, raw, uncooked, unbaked, organic, natural, pure, plain, regular,
   ordinary, standard, classic, original, traditional, real, basic, good, best, high, quality, premium,
-  imported, local, homemade, storebought, commercial, packaged, bottled, boxed, bagged, loose, assorted,
+  imported, british, local, homemade, storebought, commercial, packaged, bottled, boxed, bagged, loose, assorted,
   cold, chilled, cool, cooled, warm, warmed, lukewarm, tepid, softened, melted, thawed, defrosted,
   chopped, diced, sliced, minced, grated, shredded, crushed, cubed, halved, quartered, torn, cut, julienned,
   slivered, shaved, snipped, crumbled, broken, cracked, smashed, bruised, pounded, sifted, sieved, beaten,
-  whisked, separated, divided, squeezed, strained, juiced, zested, spiralized, split, reserved, pressed,
+  whisked, separated, divided, squeezed, strained, juiced, zested, spiralized, reserved, pressed,
   fine, finely, coarse, coarsely, roughly, thinly, thickly, lightly, slightly, loosely, firmly, tightly,
   packed, heaped, heaping, level, scant, generous, lengthwise, lengthways, crosswise, diagonally,
   peeled, unpeeled, cored, seeded, deseeded, seedless, pitted, stoned, stemmed, trimmed, hulled, husked,
@@ -31,9 +31,8 @@ export const MEASURE_NOUNS = `
 /** Retailers and makers of many different foods. Their names count only before the food's. */
 export const MAKERS = `
   aldi, asda, coles, costco, kirkland, kroger, lidl, morrisons, sainsburys, tesco, waitrose, woolworths,
-  aashirvaad, alpro, amul, anchor, arla, bega, bertolli, britannia, dole, everest, goya, haldirams, heinz,
-  hunts, kelloggs, knorr, kraft, mccain, mccormick, mdh, muller, napolina, nestle, pataks, pillsbury, quaker,
-  schwartz, swanson, tyson`;
+  aashirvaad, amul, anchor, arla, bega, bertolli, britannia, dole, everest, goya, heinz, hunts, kelloggs,
+  kraft, mccormick, mdh, napolina, pataks, pillsbury, quaker, schwartz`;
 
 /** Patterns of descriptors that count only as a whole phrase, since "fat" or "salt" alone is a food. */
 export const DESCRIPTOR_PHRASES: readonly string[] = [
@@ -41,6 +40,11 @@ export const DESCRIPTOR_PHRASES: readonly string[] = [
   'no added (salt|sugar)',
   '(fat|cage|sodium|salt) free',
   'free range',
+  'for ((deep|shallow|pan|stir) )?\\w+ing( the \\w+)?',
+  'for (garnish|decoration|the \\w+)',
+  'plus (more|extra)',
+  'to (taste|serve|garnish|finish|cover|decorate|season|fry|grease|drizzle|dust|thin)',
+  '(as|if) (needed|desired|required|necessary|using|per taste)',
   '(grass|corn|grain) fed',
   '(wild|line) caught',
   '(pasture|farm) raised',
@@ -72,10 +76,6 @@ export const DESCRIPTOR_PHRASES: readonly string[] = [
   '(white|green) (and (light |pale )?green )?parts?',
 ];
 
-/** A closing note on how the food is used, as in "flour for dusting". */
-export const USAGE_NOTE =
-  / (for|such as|plus (more|extra)|to (taste|serve|garnish|finish|cover|decorate|season|fry|grease|drizzle|dust|thin)|(as|if) (needed|desired|required|necessary|using|per taste))\b.*$/;
-
 /** A closing note on the cut, as in "cut into half-moons", unless it goes on to add something. */
 export const CUTTING_NOTE =
   / (cut|sliced|chopped|torn|broken) (into|in|on the) (?!.*\b(and|with|then|in|\w+ed)\b).*$/;
@@ -101,7 +101,7 @@ export const CATEGORY_ADJECTIVES: Partial<Record<FoodCategory, string>> = {
   egg: 'brown, white, farm, barn, hen',
   'plant-protein': 'soft',
   'dairy-alternative': 'light, sweetened, barista',
-  legume: 'baby',
+  legume: 'baby, split',
   grain: 'italian, indian, instant, quick, toasted, white',
   pasta: 'italian, short, wide, flat',
   bread: 'stale, crusty, toasted, soft, round, mini, white',
@@ -138,4 +138,5 @@ export const CATEGORY_PARTS: Partial<Record<FoodCategory, string>> = {
   condiment: 'slice, spear',
   baking: 'bar, square, block, sheet, shaving',
   dessert: 'crumb',
+  drink: 'bag, leaf',
 };

@@ -49,7 +49,11 @@ export const DRINK_GROUPS: readonly FoodGroup[] = [
           'cream soda': {},
         },
       },
-      lemonade: { aliases: 'limeade', location: 'fridge', shelfLifeDays: 14 },
+      lemonade: {
+        aliases: 'limeade, sparkling lemonade, pink lemonade',
+        location: 'fridge',
+        shelfLifeDays: 14,
+      },
       'energy drink': { brands: 'red bull, monster energy' },
       'sports drink': { brands: 'gatorade, powerade, lucozade' },
       'iced tea': { aliases: 'ice tea' },

@@ -328,7 +328,7 @@ export const FRUIT_GROUPS: readonly FoodGroup[] = [
           },
           currant: { aliases: 'dried currant, zante currant' },
           date: {
-            aliases: 'khajoor, dried date',
+            aliases: 'khajoor, dried date, khajur',
             picture: 'chestnut',
             gramsPerPiece: 8,
             kinds: { 'medjool date': { gramsPerPiece: 24 } },

@@ -38,7 +38,8 @@ export const GRAIN_AND_PASTA_GROUPS: readonly FoodGroup[] = [
             },
           },
           'brown rice': {
-            aliases: 'whole-grain rice, brown basmati rice, long-grain brown rice, short-grain brown rice',
+            aliases:
+              'whole-grain rice, brown basmati rice, long-grain brown rice, short-grain brown rice, brown basmati',
             shelfLifeDays: 180,
           },
           'arborio rice': {
@@ -189,14 +190,26 @@ export const GRAIN_AND_PASTA_GROUPS: readonly FoodGroup[] = [
           mafaldine: {},
           pastina: { aliases: 'stelline' },
           'squid ink pasta': { contains: ['gluten', 'fish'] },
-          spaghetti: { aliases: 'spaghettini' },
-          linguine: {},
+          spaghetti: {
+            aliases: 'spaghettini',
+            kinds: {
+              'fresh spaghetti': { location: 'fridge', shelfLifeDays: 5, contains: ['gluten', 'egg'] },
+            },
+          },
+          linguine: {
+            kinds: {
+              'fresh linguine': { location: 'fridge', shelfLifeDays: 5, contains: ['gluten', 'egg'] },
+            },
+          },
           fettuccine: { contains: ['gluten', 'egg'] },
           tagliatelle: { aliases: 'tagliolini', contains: ['gluten', 'egg'] },
           pappardelle: { contains: ['gluten', 'egg'] },
           bucatini: { aliases: 'perciatelli' },
           'angel hair pasta': { aliases: 'angel hair, capellini' },
-          penne: { aliases: 'penne rigate' },
+          penne: {
+            aliases: 'penne rigate',
+            kinds: { 'fresh penne': { location: 'fridge', shelfLifeDays: 5, contains: ['gluten', 'egg'] } },
+          },
           rigatoni: {},
           ziti: {},
           fusilli: { aliases: 'rotini, pasta spiral, spiral pasta' },
@@ -282,7 +295,7 @@ export const GRAIN_AND_PASTA_GROUPS: readonly FoodGroup[] = [
         contains: ['gluten', 'egg'],
         kinds: {
           'egg noodle': { aliases: 'chow mein noodle, lo mein noodle, hokkien noodle, chinese egg noodle' },
-          'wheat noodle': { aliases: 'hakka noodle, somen', contains: ['gluten'] },
+          'wheat noodle': { aliases: 'hakka noodle, somen, whole wheat noodle', contains: ['gluten'] },
           udon: { aliases: 'udon noodle', contains: ['gluten'] },
           soba: { aliases: 'soba noodle, buckwheat noodle', contains: ['gluten'] },
           ramen: { aliases: 'ramen noodle' },

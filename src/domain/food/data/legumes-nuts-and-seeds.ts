@@ -76,6 +76,7 @@ export const LEGUME_NUT_AND_SEED_GROUPS: readonly FoodGroup[] = [
       'dried chickpea': { kinds: { 'black chickpea': { aliases: 'kala chana' } } },
       lentil: {
         aliases: 'dal, dried lentil',
+        provides: 'canned lentil',
         kinds: {
           'red lentil': { aliases: 'masoor dal, masoor, split red lentil, red split lentil' },
           'green lentil': { kinds: { 'puy lentil': { aliases: 'french lentil, french green lentil' } } },

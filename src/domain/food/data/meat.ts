@@ -322,7 +322,7 @@ export const MEAT_GROUPS: readonly FoodGroup[] = [
         gramsPerPiece: 70,
         kinds: {
           chorizo: {
-            aliases: 'spanish chorizo, mexican chorizo',
+            aliases: 'spanish chorizo, mexican chorizo, chorizo ring',
             unit: 'g',
             aisle: 'deli',
             shelfLifeDays: 21,

@@ -37,7 +37,7 @@ export const PLANT_BASED_GROUPS: readonly FoodGroup[] = [
       },
       'coconut milk': { picture: 'coconut', aisle: 'canned', location: 'pantry', shelfLifeDays: 730 },
       'coconut cream': {
-        aliases: 'creamed coconut',
+        aliases: 'creamed coconut, coconut whipped cream',
         picture: 'coconut',
         aisle: 'canned',
         location: 'pantry',

@@ -115,7 +115,10 @@ export const SNACK_AND_PREPARED_GROUPS: readonly FoodGroup[] = [
           },
           'digestive biscuit': { aliases: 'digestive', contains: ['gluten', 'dairy'] },
           'marie biscuit': { aliases: 'rich tea biscuit', brands: 'parle-g', contains: ['gluten', 'dairy'] },
-          'chocolate biscuit': { aliases: 'chocolate wafer, chocolate digestive', brands: 'tim tam' },
+          'chocolate biscuit': {
+            aliases: 'chocolate wafer, chocolate digestive',
+            brands: 'tim tam, jaffa cakes',
+          },
           speculoos: { brands: 'biscoff', contains: ['gluten'] },
           wafer: { aliases: 'vanilla wafer', brands: 'nilla wafers' },
           biscotti: { aliases: 'cantucci' },

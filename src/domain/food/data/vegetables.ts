@@ -15,7 +15,7 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
     },
     foods: {
       tomato: {
-        aliases: 'tamatar',
+        aliases: 'tamatar, salad tomato',
         picture: 'tomato',
         location: 'counter',
         gramsPerPiece: 120,
