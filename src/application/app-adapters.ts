@@ -1,4 +1,5 @@
 import type { AuthService } from '@domain/account/auth-service';
+import type { AlarmScheduler } from '@domain/cooking/alarm-scheduler';
 import type { Connectivity } from '@domain/device/connectivity';
 import type { SaveJsonFile } from '@domain/device/file-saver';
 import type { KeyValueStore } from '@domain/device/key-value-store';
@@ -10,6 +11,7 @@ import type { Camera } from './scan/camera';
 
 /** Every port through which the app reaches the device and the server. */
 export interface AppAdapters {
+  alarms: AlarmScheduler;
   auth: AuthService;
   camera: Camera;
   connectivity: Connectivity;

@@ -31,7 +31,7 @@ export function createAccountStore(adapters: AppAdapters): AccountStore {
     });
 
     const hasUserChanged = store.getState() !== openingState;
-    if (hasUserChanged) await session?.repository.close();
+    if (hasUserChanged) await Promise.all([session?.timers.cancelAlarms(), session?.repository.close()]);
     else
       store.setState(
         session ? { status: 'signed-in', user, session } : { status: 'open-failed', user },
@@ -71,6 +71,11 @@ export function createAccountStore(adapters: AppAdapters): AccountStore {
     if (result.ok) await signOutSession(state);
     return result;
   }
+
+  // An alarm names the user's recipe, so none may outlive the session.
+  store.subscribe((_state, previousState) => {
+    if (previousState.status === 'signed-in') void previousState.session.timers.cancelAlarms();
+  });
 
   adapters.auth.observeUser(handleUserChange);
   return { ...store, retryOpen, signOut: () => signOutSession(store.getState()), deleteAccount };

@@ -1,7 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import type { AppAdapters } from '@application/app-adapters';
+import { openProgressStore, type ProgressStore } from '@application/cooking/progress-store';
+import { openTimersStore, type TimersStore } from '@application/cooking/timers-store';
 import { createHouseholdStore } from '@application/household/household-store';
 import { openMealsStore, type MealsStore } from '@application/meals/meals-store';
+import { openRecipeDraftsStore, type RecipeDraftsStore } from '@application/recipe-form/recipe-drafts-store';
 import { openReviewStore, type ReviewStore } from '@application/scan/review-store';
 import { openPersistedStore, type ReadonlyStore } from '@application/storage/persisted-store';
 import type { User } from '@domain/account/auth-service';
@@ -17,6 +20,9 @@ export interface Session extends SessionScope {
   dismissProblems(): void;
   meals: MealsStore;
   review: ReviewStore;
+  recipeDrafts: RecipeDraftsStore;
+  cookingProgress: ProgressStore;
+  timers: TimersStore;
 }
 
 export async function openSession(user: User, adapters: AppAdapters): Promise<Session> {
@@ -47,5 +53,8 @@ export async function openSession(user: User, adapters: AppAdapters): Promise<Se
     dismissProblems: () => problems.setState([], true),
     meals: await openMealsStore(scope),
     review: await openReviewStore(scope),
+    recipeDrafts: await openRecipeDraftsStore(scope),
+    cookingProgress: await openProgressStore(scope),
+    timers: await openTimersStore(scope),
   };
 }

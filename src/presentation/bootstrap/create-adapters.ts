@@ -4,6 +4,7 @@ import { getCalendars } from 'expo-localization';
 import type { AppAdapters } from '@application/app-adapters';
 import type { Camera } from '@application/scan/camera';
 import type { IdTokenProvider } from '@domain/account/auth-service';
+import { createAlarmScheduler } from '@infrastructure/alarms/alarm-scheduler';
 import { photoFiles } from '@infrastructure/camera/photo-files';
 import { createConnectivity } from '@infrastructure/connectivity/connectivity';
 import { saveJsonFile } from '@infrastructure/files/save-json-file';
@@ -12,6 +13,7 @@ import type { FirebaseClient } from '@infrastructure/firebase/firebase-client';
 import { createMealSuggester } from '@infrastructure/firebase/meal-suggester';
 import { createPhotoScanner } from '@infrastructure/firebase/photo-scanner';
 import { openHouseholdRepository } from '@infrastructure/sync/open-household-repository';
+import { strings } from '@presentation/i18n/strings';
 
 /** What an entry point chooses. */
 export interface EntryDependencies {
@@ -23,6 +25,7 @@ export interface EntryDependencies {
 export function createAdapters({ firebase, idTokenProvider, camera }: EntryDependencies): AppAdapters {
   const connectivity = createConnectivity();
   return {
+    alarms: createAlarmScheduler(strings.cooking.alarmChannel),
     auth: createAuthService(firebase, idTokenProvider),
     camera,
     connectivity,

@@ -7,6 +7,7 @@ import { meals } from './en/meals';
 import { plan } from './en/plan';
 import { quickAdd } from './en/quick-add';
 import { recipe } from './en/recipe';
+import { recipeForm } from './en/recipe-form';
 import { saved } from './en/saved';
 import { review, snap } from './en/scan';
 import { shopping } from './en/shopping';
@@ -23,6 +24,7 @@ export const strings = {
   plan,
   quickAdd,
   recipe,
+  recipeForm,
   review,
   saved,
   screenTitles,
