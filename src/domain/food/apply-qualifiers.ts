@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import { DIETS, type Diet } from '@domain/profile/profile';
 import { QUALIFIERS, type Qualifier } from './data/qualifiers';
 import type { Food, FoodCategory } from './food';
-import { getCatalogFood, listLineage, lookUpTerm } from './food-index';
+import { isCatalogName, listLineage, lookUpTerm } from './food-index';
 import { splitList } from './split-list';
 import { tokenizeName } from './tokenize-name';
 
@@ -48,7 +48,7 @@ function lookUpVariant(food: Food, qualifier: Qualifier): Food | null {
 
 /** Finds the listed variant of the nearest ancestor with the same diets: canned tomato for plum tomato. */
 function findAncestorVariant(food: Food, qualifier: Qualifier): Food | null {
-  if (!getCatalogFood(food.name)) return null;
+  if (!isCatalogName(food.name)) return null;
   const ancestors = listLineage(food).filter(({ diets }) => isEqual(diets, food.diets));
   return ancestors.map((ancestor) => lookUpVariant(ancestor, qualifier)).find(Boolean) ?? null;
 }
@@ -65,7 +65,7 @@ function deriveVariantDiets(food: Food, qualifier: Qualifier): Diet[] {
 }
 
 function deriveVariant(food: Food, qualifier: Qualifier, isKind: boolean): Food {
-  const nearestListedName = getCatalogFood(food.name)?.name ?? food.parent;
+  const nearestListedName = isCatalogName(food.name) ? food.name : food.parent;
   const isImitation = !isKind && qualifier.guaranteedDiets !== undefined;
   return {
     ...food,

@@ -16,7 +16,7 @@ describe('findFood', () => {
     ['a part', 'mint leaves', 'mint'],
     ['a repeated parent', 'cheddar cheese', 'cheddar'],
     ['an inverted name', 'milk, almond', 'almond milk'],
-    ['an inverted cut', 'loin of pork', 'pork loin'],
+    ['an inverted cut', 'boneless loin of pork', 'pork loin'],
     ['a synonym in parentheses', 'eggplant (aubergine)', 'eggplant'],
     ['a listed variant', 'ginger, ground', 'ground ginger'],
     ["an ancestor's variant", 'tinned plum tomatoes', 'canned tomato'],

@@ -2,14 +2,15 @@ import { applyQualifiers, removeQualifiers } from './apply-qualifiers';
 import { CUTTING_NOTE, DESCRIPTOR_PHRASES } from './data/descriptors';
 import type { Food } from './food';
 import { lookUpTerm } from './food-index';
-import { singularizeWord } from './inflect-word';
 import { isLeadingDescriptor, isTrailingDescriptor } from './is-descriptor';
 import { memoizeByName } from './memoize-by-name';
 import { resolveCompound } from './resolve-compound';
 import { tokenizeName } from './tokenize-name';
 
 const MAX_TERM_WORD_COUNT = 5;
-const NAME_WITH_SUFFIX = /^(.+?)(?:[,(]| of )(.+)$/i;
+const NAME_WITH_SUFFIX = /^([^,(]+)[,(](.+)$/;
+/** Matches "loin of pork", which the catalog lists as "pork loin". */
+const PART_OF_FOOD = /\b(\w+) of ([^,(]+)/i;
 const DESCRIPTOR_PHRASE = new RegExp(`\\b(${DESCRIPTOR_PHRASES.join('|')})\\b`, 'g');
 /** "Pepper" alone is the spice, but a pepper that has a size or is cut is the vegetable. */
 const VEGETABLE_PEPPER =
@@ -58,7 +59,7 @@ function resolveName(name: string): Food | null {
   return resolveWords(words, lookUpTerm) ?? resolveCompound(allWords) ?? resolveWords(words, resolveCompound);
 }
 
-/** Resolves an inverted name ("milk, almond", "loin of pork") or a name followed by its synonym. */
+/** Resolves an inverted name ("milk, almond") or a name followed by its synonym. */
 function resolveSuffixedName(name: string): Food | null {
   const [, head, suffix] = NAME_WITH_SUFFIX.exec(name.trim()) ?? [];
   if (head === undefined || suffix === undefined) return null;
@@ -68,5 +69,11 @@ function resolveSuffixedName(name: string): Food | null {
     : resolveName(`${suffix} ${head}`);
 }
 
+function resolvePartName(name: string): Food | null {
+  return PART_OF_FOOD.test(name) ? resolveName(name.replace(PART_OF_FOOD, '$2 $1')) : null;
+}
+
 /** Returns the food that the whole name denotes. One unexplained word makes the name unknown. */
-export const findFood = memoizeByName((name): Food | null => resolveName(name) ?? resolveSuffixedName(name));
+export const findFood = memoizeByName(
+  (name): Food | null => resolveName(name) ?? resolveSuffixedName(name) ?? resolvePartName(name),
+);

@@ -33,6 +33,11 @@ export function getCatalogFood(canonicalName: string): Food | null {
   return getNameIndex().get(canonicalName) ?? null;
 }
 
+/** False for the name of a derived variant or compound. */
+export function isCatalogName(name: string): boolean {
+  return getNameIndex().has(name);
+}
+
 /** Returns the food followed by its ancestors, nearest first. */
 export function listLineage(food: Food): Food[] {
   const parent = food.parent === null ? null : getCatalogFood(food.parent);

@@ -54,9 +54,14 @@ export function pluralizeName(name: string): string {
   return hasPlural(name) ? inflectLastWord(name, (word) => pluralizeWord(singularizeWord(word))) : name;
 }
 
-/** Formats a name for display: "rolled oat" becomes "Rolled oats". */
-export function formatFoodName(name: string): string {
+/** Formats a name for use inside a sentence: "rolled oat" becomes "rolled oats". */
+export function formatInlineFoodName(name: string): string {
   const isPluralOnly = pluralNouns.has(getLastWord(name)) && !SINGLE_ITEM_NAME.test(name);
   const inflectedName = isPluralOnly ? pluralizeName(name) : name;
-  return upperFirst(inflectedName.trim().replace(WORD, (word) => properNouns.get(word) ?? word));
+  return inflectedName.trim().replace(WORD, (word) => properNouns.get(word) ?? word);
+}
+
+/** Formats a name for a row or a title: "rolled oat" becomes "Rolled oats". */
+export function formatFoodName(name: string): string {
+  return upperFirst(formatInlineFoodName(name));
 }
