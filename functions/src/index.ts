@@ -2,3 +2,4 @@
 import './callable/configure-runtime';
 
 export { deleteAccount } from './account/delete-account';
+export { suggestMeals } from './meals/suggest-meals';

@@ -2,18 +2,16 @@ import type { LocalDate } from '@domain/calendar/local-date';
 import { findFood } from '@domain/food/find-food';
 import type { FoodCategory } from '@domain/food/food';
 import { createFoodMatcher, isStaple, type FoodMatcher } from '@domain/food/match-food';
-import { isExpired } from '@domain/inventory/freshness';
-import type { InventoryItem } from '@domain/inventory/inventory-item';
 import type { ProfileSettings } from '@domain/profile/profile';
 import { compareByCoverage } from '@domain/recipe/compare-recipes';
 import { computeCoverage } from '@domain/recipe/coverage';
+import { findClassicsExclusion } from '@domain/recipe/meal-query';
 import { MAX_SUGGESTION_COUNT } from '@domain/recipe/meal-suggester';
 import type { MealSlot, Recipe } from '@domain/recipe/recipe';
 import { scaleRecipe } from '@domain/recipe/scale-recipe';
+import { areAllUnsafeToEat, type KitchenItem } from '../meals/food-safety';
 import { buildClassicRecipe } from './build-classic-recipe';
 import { CLASSIC_DISHES } from './classic-dishes';
-
-type KitchenItem = Pick<InventoryItem, 'name' | 'bestBefore'>;
 
 interface ClassicsRequest {
   profile: ProfileSettings;
@@ -23,7 +21,6 @@ interface ClassicsRequest {
   today: LocalDate;
 }
 
-const UNSAFE_WHEN_EXPIRED: readonly FoodCategory[] = ['meat', 'seafood', 'dairy', 'egg'];
 const SEASONINGS: readonly FoodCategory[] = ['spice', 'oil', 'sweetener'];
 
 function isInCategories(name: string, categories: readonly FoodCategory[]): boolean {
@@ -38,15 +35,10 @@ function listMainMatches(recipe: Recipe, matcher: FoodMatcher<KitchenItem>): Kit
     .filter((items) => items.length > 0);
 }
 
-function areAllUnsafe(items: readonly KitchenItem[], today: LocalDate): boolean {
-  return items.every((item) => isExpired(item, today) && isInCategories(item.name, UNSAFE_WHEN_EXPIRED));
-}
-
 /** Returns the classics that use the kitchen's food, best coverage first. A time limit excludes them all. */
 export function selectClassics({ profile, inventory, mealType, time, today }: ClassicsRequest): Recipe[] {
   const { appliances, diets, householdSize } = profile;
-  const hasStovetopOrOven = appliances.includes('stovetop') || appliances.includes('oven');
-  if (time !== null || !hasStovetopOrOven) return [];
+  if (findClassicsExclusion({ appliances, time }) !== null) return [];
 
   const matcher = createFoodMatcher(inventory, diets);
   return CLASSIC_DISHES.filter((dish) => dish.mealSlots.includes(mealType))
@@ -58,7 +50,7 @@ export function selectClassics({ profile, inventory, mealType, time, today }: Cl
       coverage: computeCoverage(recipe.ingredients, matcher),
       matches: listMainMatches(recipe, matcher),
     }))
-    .filter(({ matches }) => matches.length > 0 && !matches.some((items) => areAllUnsafe(items, today)))
+    .filter(({ matches }) => matches.length > 0 && !matches.some((items) => areAllUnsafeToEat(items, today)))
     .sort((a, b) => compareByCoverage(a, b) || b.matches.length - a.matches.length)
     .slice(0, MAX_SUGGESTION_COUNT)
     .map(({ recipe }) => scaleRecipe(recipe, householdSize));

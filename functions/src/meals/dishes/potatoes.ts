@@ -1,0 +1,274 @@
+import type { Dish } from '../dish';
+import { STEAMING_VEGETABLES } from '../foods/food-lists';
+import { ANY_MEAL, BREAKFAST, BREAKFAST_OR_LUNCH, DINNER, LUNCH_OR_DINNER } from './shared-steps';
+
+const HASH_SLOTS = {
+  potato: { foods: ['potato', 'sweet potato', 'squash'], cut: 'dice' },
+  vegetables: {
+    foods: ['bell pepper', 'mushroom', 'cabbage', 'spinach', 'kale', 'zucchini', 'brussels sprout', 'tomato'],
+    portions: 0.7,
+    cut: 'dice',
+  },
+  oil: { portions: 2 },
+} as const;
+const BAKING_POTATO = {
+  foods: ['potato', 'sweet potato'],
+  portions: 1.4,
+  cut: 'whole',
+  usesProcedure: true,
+} as const;
+const SEASON_POTATOES = 'Toss the {potato} with the {oil+paprika} and season with {salt+pepper}.';
+
+export const POTATO_DISHES: readonly Dish[] = [
+  {
+    name: 'hash',
+    family: 'potato',
+    mealTypes: ANY_MEAL,
+    title: '{potato+meat+vegetables} hash with eggs',
+    required: ['potato', 'egg', 'onion'],
+    slots: {
+      ...HASH_SLOTS,
+      meat: { foods: ['chorizo', 'bacon', 'smoked sausage', 'ham'], portions: 0.7, cut: 'dice' },
+      egg: { portions: 0.75 },
+    },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          'Heat the {oil} in a large frying pan over medium-high heat. {potato+onion+meat+vegetables:fry}, turning now and then, until browned and tender.',
+          'Season with the {paprika+salt+pepper}. Make hollows, crack in the {egg}, cover and cook over medium-low heat for 5 minutes, until the whites are set.',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'hash',
+    family: 'potato',
+    mealTypes: BREAKFAST,
+    title: '{potato+vegetables} breakfast hash',
+    required: ['potato', 'vegetables', 'onion'],
+    slots: { ...HASH_SLOTS, beans: { foods: ['black bean', 'chickpea'], portions: 0.5 } },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          'Heat the {oil} in a large frying pan over medium-high heat. {potato+onion+vegetables+beans:fry}, turning now and then, until browned and tender.',
+          'Season with the {warmSpice+salt+pepper}. [Top with the {avocado+cilantro}.]',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'chickpea hash',
+    family: 'bowl',
+    mealTypes: BREAKFAST,
+    title: 'Chickpea and {vegetables} hash',
+    required: ['chickpeas', 'vegetables', 'onion', 'warmSpice'],
+    slots: {
+      vegetables: {
+        foods: [
+          'bell pepper',
+          'zucchini',
+          'mushroom',
+          'cabbage',
+          'carrot',
+          'cauliflower',
+          'green bean',
+          'asparagus',
+        ],
+        cut: 'dice',
+      },
+      oil: { portions: 2 },
+    },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          'Heat the {oil} in a large frying pan over medium-high heat. {onion+vegetables+chickpeas:fry}, until browned and tender.',
+          'Stir in the {warmSpice} and season with {salt}. [Finish with the {lemon+cilantro}.]',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'rosti',
+    family: 'potato',
+    mealTypes: BREAKFAST_OR_LUNCH,
+    title: 'Potato rösti with {topping:plural}',
+    required: ['potato', 'topping'],
+    slots: {
+      potato: { cut: 'grate' },
+      topping: { foods: ['smoked salmon', 'ham', 'avocado', 'tomato'], cut: 'slice' },
+      oil: { portions: 2 },
+    },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        maxServings: 8,
+        steps: [
+          'Wring the {potato} dry in a clean towel and season with {salt+pepper}.',
+          {
+            text: 'Heat the {oil} in a large frying pan over medium heat. Add small handfuls, press them to 1 cm thick and fry for 5 minutes on each side, until crisp outside and tender inside.',
+            servingsPerBatch: 2,
+          },
+          'Top with the {topping+sourCream+softHerb}.',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'baked potato',
+    family: 'potato',
+    mealTypes: LUNCH_OR_DINNER,
+    title: 'Baked {potato} with {filling+cheese:plural}',
+    required: ['potato', 'cheese'],
+    slots: {
+      potato: BAKING_POTATO,
+      cheese: { portions: 1.4 },
+      filling: {
+        foods: ['ham', 'cooked chicken', 'canned corn', 'green onion', 'tomato'],
+        portions: 0.7,
+        cut: 'dice',
+      },
+    },
+    methods: [
+      {
+        appliances: [],
+        steps: [
+          '{potato:cook}',
+          'Split the {potato} open and fluff the flesh with the {butter+salt+pepper}.',
+          'Fill with the {cheese+filling} while piping hot. [Top with the {sourCream}.]',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'baked potato',
+    family: 'potato',
+    mealTypes: LUNCH_OR_DINNER,
+    title: 'Baked {potato} with tuna salad',
+    required: ['tuna', 'potato', 'creamyDressing'],
+    slots: {
+      potato: BAKING_POTATO,
+      crunch: { foods: ['canned corn', 'celery', 'cucumber', 'bell pepper'], portions: 0.5, cut: 'dice' },
+    },
+    methods: [
+      {
+        appliances: [],
+        steps: [
+          '{potato:cook}',
+          'Mix the {tuna+creamyDressing+crunch+rawOnion} and season with {salt+pepper}.',
+          'Split the {potato} open and pile in the filling.',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'stuffed sweet potato',
+    family: 'potato',
+    mealTypes: LUNCH_OR_DINNER,
+    title: 'Baked {potato} with spiced {beans:plural}',
+    required: ['potato', 'beans', 'warmSpice'],
+    slots: {
+      potato: { ...BAKING_POTATO, foods: ['sweet potato', 'potato'] },
+      beans: { foods: ['black bean', 'chickpea', 'kidney bean', 'pinto bean'], portions: 0.8 },
+    },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          '{potato:cook}',
+          'Warm the {oil+garlic+warmSpice} in a frying pan over medium heat. {beans+greens:fry}, with a splash of water, until hot. Season with {salt}.',
+          'Split the {potato} open and pile in the filling. [Top with the {avocado+feta+yogurtTopping+lime}.]',
+        ],
+      },
+      {
+        appliances: ['microwave'],
+        steps: [
+          '{potato:cook}',
+          'Mix the {oil+garlic+warmSpice} with a splash of water in a microwave-safe bowl. {beans+greens:microwave}, until hot. Season with {salt}.',
+          'Split the {potato} open and pile in the filling. [Top with the {avocado+feta+yogurtTopping+lime}.]',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'patatas bravas',
+    family: 'potato',
+    mealTypes: LUNCH_OR_DINNER,
+    title: 'Crispy potatoes with smoky tomato sauce',
+    required: ['potato', 'sauceTomato', 'paprika', 'garlic'],
+    slots: { potato: { portions: 1.4 }, oil: { portions: 2 } },
+    methods: [
+      {
+        appliances: ['air fryer', 'stovetop'],
+        celsius: 200,
+        maxServings: 4,
+        steps: [
+          SEASON_POTATOES,
+          '{potato:air-fry}, shaking twice, until crisp.',
+          'Meanwhile, simmer the {sauceTomato+garlic+chiliFlakes} in a saucepan for 12 minutes, until thick.',
+          'Spoon the sauce over the potatoes. [Top with the {mayonnaise+parsley}.]',
+        ],
+      },
+      {
+        appliances: ['oven', 'stovetop'],
+        celsius: 220,
+        steps: [
+          SEASON_POTATOES,
+          'On a sheet pan, {potato:roast}, turning once, until crisp.',
+          'Meanwhile, simmer the {sauceTomato+garlic+chiliFlakes} in a saucepan for 12 minutes, until thick.',
+          'Spoon the sauce over the potatoes. [Top with the {mayonnaise+parsley}.]',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'sausages and mash',
+    family: 'potato',
+    mealTypes: DINNER,
+    title: '{sausage:plural} and mash with fried onions',
+    required: ['sausage', 'potato', 'onion', 'milk'],
+    slots: {
+      sausage: { foods: ['sausage', 'vegetarian sausage'], cut: 'whole' },
+      potato: { portions: 1.25 },
+      onion: { portions: 2, cut: 'slice' },
+      milk: { portions: 0.4 },
+    },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          'Cover the {potato} with salted water in a pot, bring to a boil and cook for 15 minutes, until soft.',
+          'Meanwhile, heat the {oil} in a large frying pan over medium heat. Cook the {sausage+onion} for 15 minutes, turning often, until the onion is brown and the {sausage} are {sausage:doneness}.',
+          'Drain the {potato}, mash with the {milk+butter+mustard} and season with {salt+pepper}. Serve with the {sausage+onion} on top.',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'colcannon',
+    family: 'potato',
+    mealTypes: LUNCH_OR_DINNER,
+    title: 'Potato and {vegetable} mash with fried eggs',
+    required: ['potato', 'vegetable', 'egg'],
+    slots: {
+      potato: { portions: 1.2 },
+      vegetable: { foods: ['kale', 'leek', ...STEAMING_VEGETABLES], cut: 'chunk' },
+      fat: { portions: 3 },
+    },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          'Bring a saucepan of salted water to a boil. {potato+vegetable:simmer}, until soft.',
+          {
+            text: 'Meanwhile, heat a third of the {fat} in a frying pan over medium heat and fry the {egg} for 3 minutes, until the whites are set.',
+            servingsPerBatch: 3,
+          },
+          'Drain the vegetables and mash roughly with the remaining {fat}[ and the {greenOnion}]. Season with {salt+pepper} and top with the {egg}.',
+        ],
+      },
+    ],
+  },
+];
