@@ -24,6 +24,8 @@ interface QuickAddFieldProps {
   /** "above" suits a field at the bottom of the screen. */
   previewPosition?: 'above' | 'below';
   autoFocus?: boolean;
+  /** Makes the field controlled, for a parent that saves text which has not been added yet. */
+  textState?: [text: string, setText: (text: string) => void];
 }
 
 /** Reads "2 lemons" or a pasted list, shows what it understood, and suggests names. */
@@ -33,9 +35,11 @@ export function QuickAddField({
   onAdd,
   previewPosition = 'below',
   autoFocus,
+  textState,
 }: QuickAddFieldProps): ReactElement {
   const inputRef = useRef<NativeTextInput>(null);
-  const [text, setText] = useState('');
+  const localTextState = useState('');
+  const [text, setText] = textState ?? localTextState;
   const [submittedText, setSubmittedText] = useState('');
 
   const list = useMemo(() => parseList(text), [text]);
