@@ -81,10 +81,10 @@ export async function openMealsStore({
       excludedIds,
       response.value.recipes.map(({ id }) => id),
     );
-    const isExhausted = allIds.length === excludedIds.length;
+    const isExhausted = previous !== null && allIds.length === excludedIds.length;
     const shownIds = allIds.slice(-MAX_EXCLUDED_ID_COUNT);
     void results.saveValue(
-      previous && isExhausted
+      isExhausted
         ? { ...previous, isExhausted }
         : { ...response.value, query, date: today, shownIds, isExhausted },
     );

@@ -26,10 +26,10 @@ describe('groupIngredients', () => {
     expect(groupForKitchen([milk], [buildItem('coconut milk'), item]).have[0].item).toBe(item);
   });
 
-  it('flags a quantity that is too small', () => {
+  it('returns the shortfall of a quantity that is too small', () => {
     expect(
-      groupForKitchen([milk], [buildItem('milk', { quantity: 0.2, unit: 'l' })]).have[0].mayBeShort,
-    ).toBe(true);
+      groupForKitchen([milk], [buildItem('milk', { quantity: 0.2, unit: 'l' })]).have[0].shortfall,
+    ).toEqual({ quantity: 300, unit: 'ml' });
   });
 
   it('flags an expired item', () => {

@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import type { Amount } from '@domain/amount/amount';
 import type { LocalDate } from '@domain/calendar/local-date';
 import { isStaple, type FoodMatcher } from '@domain/food/match-food';
 import { isExpired } from '@domain/inventory/freshness';
@@ -14,7 +15,8 @@ export interface IngredientStatus {
   index: number;
   /** The kitchen item that counts for the ingredient. */
   item: InventoryItem | null;
-  mayBeShort: boolean;
+  /** The amount by which the kitchen's stock falls short of the ingredient. */
+  shortfall: Amount | null;
   isPastBestBefore: boolean;
   /** An unexpired kitchen item that could replace an ingredient that has no `item`. */
   substitute: InventoryItem | null;
@@ -60,7 +62,7 @@ export function groupIngredients(
       ingredient,
       index,
       item,
-      mayBeShort: shortfalls.has(ingredient),
+      shortfall: shortfalls.get(ingredient) ?? null,
       isPastBestBefore: item !== null && isExpired(item, context.today),
       substitute: item || isStaple(ingredient.name) ? null : selectSubstitute(ingredient.name, context),
     });

@@ -1,5 +1,6 @@
+import xor from 'lodash/xor';
 import * as z from 'zod';
-import { profileSchema } from '@domain/profile/profile';
+import { profileSchema, type ProfileSettings } from '@domain/profile/profile';
 import { MEAL_SLOTS, type MealSlot } from './recipe';
 
 /** In minutes. Null is no limit. */
@@ -10,6 +11,7 @@ export const mealQuerySchema = profileSchema
   .pick({ householdSize: true, diets: true, appliances: true })
   .extend({ mealType: z.enum(MEAL_SLOTS), time: z.literal(TIME_LIMITS) });
 export type MealQuery = z.infer<typeof mealQuerySchema>;
+export type MealFilters = Pick<MealQuery, 'mealType' | 'time'>;
 
 const START_HOURS: Record<MealSlot, number> = { breakfast: 4, lunch: 11, dinner: 15 };
 
@@ -17,4 +19,31 @@ const START_HOURS: Record<MealSlot, number> = { breakfast: 4, lunch: 11, dinner:
 export function getDefaultMealType(hour: number): MealSlot {
   if (hour < START_HOURS.breakfast || hour >= START_HOURS.dinner) return 'dinner';
   return hour < START_HOURS.lunch ? 'breakfast' : 'lunch';
+}
+
+/** Restores the filters of today's last search, unless its meal is over at `hour`. */
+export function getInitialFilters(todaysFilters: MealFilters | null, hour: number): MealFilters {
+  const mealType = getDefaultMealType(hour);
+  const isRestorable =
+    todaysFilters !== null && MEAL_SLOTS.indexOf(todaysFilters.mealType) >= MEAL_SLOTS.indexOf(mealType);
+  return isRestorable
+    ? { mealType: todaysFilters.mealType, time: todaysFilters.time }
+    : { mealType, time: null };
+}
+
+export function hasSameProfile(a: ProfileSettings, b: ProfileSettings): boolean {
+  return (
+    a.householdSize === b.householdSize &&
+    xor(a.diets, b.diets).length === 0 &&
+    xor(a.appliances, b.appliances).length === 0
+  );
+}
+
+/** Returns the constraint that excludes every classic recipe, or null if none does. */
+export function findClassicsExclusion({
+  appliances,
+  time,
+}: Pick<ProfileSettings, 'appliances'> & { time: number | null }): 'appliances' | 'time-limit' | null {
+  if (!appliances.includes('stovetop') && !appliances.includes('oven')) return 'appliances';
+  return time === null ? null : 'time-limit';
 }

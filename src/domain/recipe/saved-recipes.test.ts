@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import {
   applyChanges,
   buildIngredient,
@@ -5,8 +6,10 @@ import {
   buildRows,
   ROW_CONTEXT,
 } from '@domain/household/__fixtures__/row-builders';
+import { planRecipe } from '@domain/plan/edit-plan';
 import { addPlannedRecipe } from '@domain/shopping/__fixtures__/shopping-actions';
 import { createRecipeNeeds } from '@domain/shopping/add-recipe-needs';
+import { LIMITS } from '@domain/validation/limits';
 import { deleteRecipe, saveRecipe, saveRecipeIfAbsent, shopForRecipe, toggleFavorite } from './saved-recipes';
 import { scaleRecipe } from './scale-recipe';
 
@@ -78,5 +81,50 @@ describe('deleteRecipe', () => {
 
   it('keeps the title on shopping rows', () => {
     expect(rows.shopping).toMatchObject([{ sources: [{ title: 'Pilaf' }] }]);
+  });
+});
+
+describe('the recipe row limit', () => {
+  const suggestions = range(LIMITS.recipeRowCount).map((index) =>
+    buildRecipe(`Suggestion-${index}`, recipe.ingredients, { origin: 'ai', createdAt: index }),
+  );
+  const [oldest, secondOldest] = suggestions;
+  const fullRows = buildRows({ recipes: suggestions });
+
+  function listDeletedIds(changes) {
+    return changes.filter(({ type }) => type === 'delete').map(({ id }) => id);
+  }
+
+  it('evicts nothing below the limit', () => {
+    expect(listDeletedIds(saveRecipe(buildRows({ recipes: suggestions.slice(1) }), recipe))).toEqual([]);
+  });
+
+  it('evicts the oldest unreferenced suggestion for a new own recipe', () => {
+    expect(listDeletedIds(saveRecipe(fullRows, recipe))).toEqual([oldest.id]);
+  });
+
+  it('evicts the oldest unreferenced suggestion for a newly linked recipe', () => {
+    expect(listDeletedIds(saveRecipeIfAbsent(fullRows, recipe, 9))).toEqual([oldest.id]);
+  });
+
+  it('evicts nothing for an edit', () => {
+    expect(listDeletedIds(saveRecipe(fullRows, secondOldest))).toEqual([]);
+  });
+
+  it('evicts enough when two devices have exceeded the limit', () => {
+    const rows = buildRows({ recipes: [...suggestions, buildRecipe('Extra', recipe.ingredients)] });
+    expect(listDeletedIds(saveRecipe(rows, recipe))).toEqual([oldest.id, secondOldest.id]);
+  });
+
+  it.each([
+    ['a favorite', toggleFavorite(fullRows, oldest, 5)],
+    ['a planned recipe', planRecipe(fullRows, { date: '2027-01-04', slot: 'lunch' }, oldest, 5)],
+    [
+      'a recipe on the shopping list',
+      shopForRecipe(fullRows, oldest, createRecipeNeeds(oldest, oldest.ingredients), ROW_CONTEXT),
+    ],
+    ['an own recipe', saveRecipe(fullRows, { ...oldest, origin: 'own' })],
+  ])('does not evict %s', (_description, changes) => {
+    expect(listDeletedIds(saveRecipe(applyChanges(fullRows, changes), recipe))).toEqual([secondOldest.id]);
   });
 });

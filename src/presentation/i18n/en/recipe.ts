@@ -15,8 +15,7 @@ export const recipe = {
   describeAppliances: (appliances: readonly Appliance[]): string =>
     appliances.map((appliance) => terms.appliances[appliance]).join(', ') || 'No appliance',
   describeServings: (servings: number): string => `Serves ${servings}`,
-  servings: 'Servings',
-  describeScaling: (servings: number): string => `Scaled from ${formatCount(servings, 'serving')}`,
+  servings: 'servings',
   describeStepAmounts: (servings: number): string =>
     `Any amounts in the steps are for ${formatCount(servings, 'serving')}.`,
 
@@ -24,6 +23,7 @@ export const recipe = {
     `You have ${haveCount} of ${requiredCount}`,
   describeMissingCount: (count: number): string => `${count} to buy`,
   nothingToBuy: 'Nothing to buy',
+  nothingMissing: 'Nothing missing',
   readyHint: "It's all in your kitchen. Time to cook.",
   describeItemsToCheck: (names: readonly string[]): string => `Just check your ${formatList(names)} first.`,
 
@@ -39,8 +39,8 @@ export const recipe = {
 
   listStatuses: {
     listed: 'On your list',
-    checked: 'Checked off your list',
-    'amount-differs': 'On your list for other servings',
+    checked: 'Checked off',
+    'amount-differs': 'On your list in another amount',
     unrelated: 'On your list for something else',
   },
   addToList: 'Add to list',
@@ -48,7 +48,7 @@ export const recipe = {
   haveThis: 'I have this',
   describeRowAction: (action: string, name: string): string => `${action}: ${name}`,
   addMissing: 'Add missing to shopping list',
-  allListed: "It's all on your shopping list",
+  allListed: 'All on your list',
   viewList: 'View list',
   describeListed: (names: readonly string[]): string =>
     `${names.length === 1 ? names[0] : formatCount(names.length, 'item')} added to your shopping list`,
@@ -61,6 +61,7 @@ export const recipe = {
   describeUnknown: (names: readonly string[], diets: readonly Diet[]): string =>
     `Rummage can't tell whether ${formatList(names.map((name) => `“${name}”`))} ${names.length === 1 ? 'is' : 'are'} ${formatList(diets)}.`,
 
+  describeSortOrder: (current: string, next: string): string => `Sorted by ${current}. Sort by ${next}`,
   addFavorite: 'Save to favorites',
   removeFavorite: 'Remove from favorites',
   favoriteAdded: 'Saved to favorites',

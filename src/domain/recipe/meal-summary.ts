@@ -1,0 +1,56 @@
+import uniqBy from 'lodash/uniqBy';
+import type { LocalDate } from '@domain/calendar/local-date';
+import { isStaple, type FoodMatcher } from '@domain/food/match-food';
+import { listUseSoonItems } from '@domain/inventory/freshness';
+import type { InventoryItem } from '@domain/inventory/inventory-item';
+import { computeCoverage, type Coverage } from './coverage';
+import { findRecipe } from './find-recipe';
+import type { MealQuery } from './meal-query';
+import type { Recipe } from './recipe';
+import { checkRecipeDiets } from './recipe-diets';
+
+export interface MealSummary {
+  recipe: Recipe;
+  minutes: number | null;
+  coverage: Coverage;
+  /** The items that the recipe requires and that expire soon, the most urgent first. */
+  useSoonItems: InventoryItem[];
+}
+
+interface SummaryContext {
+  query: MealQuery;
+  storedRecipes: readonly Recipe[];
+  matcher: FoodMatcher<InventoryItem>;
+  today: LocalDate;
+}
+
+function meetsConstraints(recipe: Recipe, { query, matcher }: SummaryContext): boolean {
+  return (
+    (query.time === null || (recipe.minutes !== null && recipe.minutes <= query.time)) &&
+    recipe.appliances.every((appliance) => query.appliances.includes(appliance)) &&
+    checkRecipeDiets(recipe.ingredients, query.diets, matcher).conflicts.length === 0
+  );
+}
+
+function summarizeMeal(recipe: Recipe, { matcher, today }: SummaryContext): MealSummary {
+  const usedItems = recipe.ingredients
+    .filter(({ name, optional }) => !optional && !isStaple(name))
+    .flatMap(({ name }) => matcher.findMatches(name));
+  return {
+    recipe,
+    minutes: recipe.minutes,
+    coverage: computeCoverage(recipe.ingredients, matcher),
+    useSoonItems: uniqBy(listUseSoonItems(usedItems, today), 'normalizedName'),
+  };
+}
+
+/**
+ * Summarizes suggestions against the device's current rows. The constraints are checked again, because an
+ * own recipe can be edited after the response, and the server may not have received a profile edit in time.
+ */
+export function summarizeMeals(suggestions: readonly Recipe[], context: SummaryContext): MealSummary[] {
+  return suggestions
+    .flatMap(({ id }) => findRecipe(id, context.storedRecipes, suggestions) ?? [])
+    .filter((recipe) => meetsConstraints(recipe, context))
+    .map((recipe) => summarizeMeal(recipe, context));
+}

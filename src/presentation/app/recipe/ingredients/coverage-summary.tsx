@@ -1,0 +1,85 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import uniq from 'lodash/uniq';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Coverage } from '@domain/recipe/coverage';
+import type { IngredientStatus } from '@domain/recipe/ingredient-status';
+import { CoverageBar } from '@presentation/base/recipes/coverage-bar';
+import { formatInlineFoodName } from '@presentation/base/recipes/format-inline-food-name';
+import { BANNER_GRADIENT } from '@presentation/base/theme/colors';
+import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
+import { Picture } from '@presentation/base/widgets/picture';
+import { Text } from '@presentation/base/widgets/text';
+import { strings } from '@presentation/i18n/strings';
+
+function FullCoverageBanner({ statuses }: { statuses: readonly IngredientStatus[] }): ReactElement {
+  const namesToCheck = uniq(
+    statuses
+      .filter((status) => status.shortfall !== null || status.isPastBestBefore)
+      .map(({ item, ingredient }) => formatInlineFoodName((item ?? ingredient).name)),
+  );
+  const isReady = namesToCheck.length === 0;
+
+  return (
+    <LinearGradient
+      colors={BANNER_GRADIENT}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={styles.banner}
+    >
+      <View style={styles.bannerTexts}>
+        <Text variant="heading" color="onMedia">
+          {isReady ? strings.recipe.nothingToBuy : strings.recipe.nothingMissing}
+        </Text>
+        <Text variant="caption" color="onMedia">
+          {isReady ? strings.recipe.readyHint : strings.recipe.describeItemsToCheck(namesToCheck)}
+        </Text>
+      </View>
+      <Picture id={isReady ? 'party' : 'magnifier'} size={44} />
+    </LinearGradient>
+  );
+}
+
+interface CoverageSummaryProps {
+  coverage: Coverage;
+  /** The statuses of the required ingredients that are in the kitchen. */
+  haveStatuses: readonly IngredientStatus[];
+}
+
+export function CoverageSummary({ coverage, haveStatuses }: CoverageSummaryProps): ReactElement {
+  const missingCount = coverage.missing.length;
+  return (
+    <View style={styles.summary}>
+      <View aria-live="polite" style={styles.counts}>
+        <Text variant="heading">{strings.recipe.describeCoverage(coverage)}</Text>
+        {missingCount > 0 && (
+          <Text variant="caption" color="muted">
+            {strings.recipe.describeMissingCount(missingCount)}
+          </Text>
+        )}
+      </View>
+      <CoverageBar coverage={coverage} />
+      {missingCount === 0 && <FullCoverageBanner statuses={haveStatuses} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: SPACE.sm },
+  counts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACE.md,
+  },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    marginTop: SPACE.sm,
+    padding: SPACE.lg,
+    borderRadius: RADIUS.xl,
+  },
+  bannerTexts: { flex: 1 },
+});

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useHousehold } from '@presentation/base/hooks/use-session';
+import { Screen, ScreenScrollView } from '@presentation/base/layout/screen';
+import { StackHeader } from '@presentation/base/layout/stack-header';
+import { EmptyState } from '@presentation/base/widgets/empty-state';
+import { ListSkeleton } from '@presentation/base/widgets/skeleton';
+import { strings } from '@presentation/i18n/strings';
+
+/** Replaces a screen whose recipe is not on the device: a skeleton until the initial sync, then a notice. */
+export function MissingRecipeScreen({ title }: { title: string }): ReactElement {
+  const hasCompletedInitialSync = useHousehold((snapshot) => snapshot.hasCompletedInitialSync);
+  return (
+    <Screen header={<StackHeader title={title} dismissal="close" />}>
+      <ScreenScrollView>
+        {hasCompletedInitialSync ? (
+          <EmptyState picture="magnifier" title={strings.recipe.notFoundTitle} message={strings.recipe.notFoundHint} />
+        ) : (
+          <ListSkeleton />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
