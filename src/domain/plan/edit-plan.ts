@@ -2,7 +2,7 @@ import type { HouseholdRows } from '@domain/household/collections';
 import { deriveId } from '@domain/household/derive-id';
 import { deleteRow, putRow, type RowChange } from '@domain/household/row-change';
 import type { Recipe } from '@domain/recipe/recipe';
-import { saveRecipeIfAbsent } from '@domain/recipe/saved-recipes';
+import { saveRecipeIfAbsent, type RecipeRows } from '@domain/recipe/saved-recipes';
 import { movePlanShare, swapPlanShares } from '@domain/shopping/plan-share';
 import type { PlanEntry } from './plan-entry';
 
@@ -28,7 +28,7 @@ function createPlanEntry(
 
 /** Replaces any entry at `position`, and stores `recipe` if it is not stored yet. */
 export function planRecipe(
-  rows: Pick<HouseholdRows, 'recipes'>,
+  rows: RecipeRows,
   position: PlanPosition,
   recipe: Recipe,
   now: number,

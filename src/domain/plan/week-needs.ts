@@ -30,6 +30,7 @@ export interface WeekNeed {
   /** Unique within a WeekNeeds. */
   key: string;
   name: string;
+  normalizedName: string;
   amounts: Amount[];
   meals: PlannedMeal[];
   isPast: boolean;
@@ -97,6 +98,7 @@ function sumByFood(
     return {
       key: `${category}:${normalizedName}`,
       name,
+      normalizedName,
       amounts: sumAmounts(foodIngredients),
       meals,
       isPast: category === 'past',

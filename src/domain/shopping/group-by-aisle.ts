@@ -12,9 +12,16 @@ export interface ShoppingGroups {
   checkedItems: ShoppingItem[];
 }
 
-export function groupByAisle(items: readonly ShoppingItem[]): ShoppingGroups {
+/** `checkedOverrides` maps a row's id to the value that it is grouped by instead of its own `checked`. */
+export function groupByAisle(
+  items: readonly ShoppingItem[],
+  checkedOverrides: ReadonlyMap<string, boolean> = new Map(),
+): ShoppingGroups {
   const sortedItems = sortBy(items, [({ name }) => foldText(name), 'id']);
-  const [checkedItems, uncheckedItems] = partition(sortedItems, 'checked');
+  const [checkedItems, uncheckedItems] = partition(
+    sortedItems,
+    ({ id, checked }) => checkedOverrides.get(id) ?? checked,
+  );
   const itemsByAisle = groupBy(uncheckedItems, ({ name }): Aisle => findFood(name)?.aisle ?? 'other');
   const aisles = AISLES.map((aisle) => ({ aisle, items: itemsByAisle[aisle] ?? [] }));
   return { aisles: aisles.filter((group) => group.items.length > 0), checkedItems };

@@ -4,6 +4,7 @@ import {
   buildRecipe,
   buildRows,
 } from '@domain/household/__fixtures__/row-builders';
+import { movePlanEntry, swapPlanEntries } from '@domain/plan/edit-plan';
 import {
   addLine,
   addPlannedRecipe,
@@ -17,7 +18,7 @@ import { listShareReductions, removePlanShare } from './plan-share';
 const pizza = buildRecipe('Pizza', [buildIngredient('tomato', 200, 'g')]);
 const ragu = buildRecipe('Ragu', [buildIngredient('tomato', 350, 'g'), buildIngredient('carrot', 1)]);
 const plannedRows = addPlannedRecipe(addPlannedRecipe(buildRows(), pizza, '2027-01-04'), ragu, '2027-01-05');
-const raguEntry = plannedRows.plan[1];
+const [pizzaEntry, raguEntry] = plannedRows.plan;
 const removeRaguShare = (rows) => applyChanges(rows, removePlanShare(rows, raguEntry));
 
 describe('listShareReductions', () => {
@@ -57,5 +58,32 @@ describe('removePlanShare', () => {
   it('removes sources that were added before the recipe was planned', () => {
     const rows = planDinner(addRecipe(buildRows(), ragu), ragu, raguEntry.date);
     expect(summarizeList(removeRaguShare(rows))).toEqual([]);
+  });
+
+  it('combines the reduction with a move that relinks the same row', () => {
+    const changes = removePlanShare(plannedRows, raguEntry, (rows) =>
+      movePlanEntry(rows, pizzaEntry, raguEntry),
+    );
+    expect(applyChanges(plannedRows, changes).shopping).toMatchObject([
+      { name: 'tomato', quantity: 200, sources: [{ recipeId: pizza.id, planEntryId: raguEntry.id }] },
+    ]);
+  });
+});
+
+describe('swapPlanEntries', () => {
+  const swappedRows = applyChanges(plannedRows, swapPlanEntries(plannedRows, pizzaEntry, raguEntry));
+
+  it('exchanges the recipes of both slots', () => {
+    expect(swappedRows.plan).toMatchObject([
+      { date: pizzaEntry.date, recipeId: ragu.id },
+      { date: raguEntry.date, recipeId: pizza.id },
+    ]);
+  });
+
+  it("links each source to its recipe's new slot", () => {
+    expect(swappedRows.shopping[0].sources).toMatchObject([
+      { recipeId: pizza.id, planEntryId: raguEntry.id },
+      { recipeId: ragu.id, planEntryId: pizzaEntry.id },
+    ]);
   });
 });

@@ -65,7 +65,7 @@ export const plan = {
     copy: 'Copy',
     replace: 'Replace',
     clear: 'Clear slot',
-    targetPrompts: { move: 'Tap the slot to move it to', copy: 'Tap the slot to copy it to' },
+    targetPrompts: { move: 'Tap a slot to move this meal there', copy: 'Tap a slot to copy this meal there' },
   },
 
   picker: {
@@ -83,7 +83,6 @@ export const plan = {
     noMatchHint: 'Try a dish or an ingredient, or keep it as a note.',
     useAsNote: 'Use as a note',
     describeNoMatch: (query: string): string => `No recipe matches “${query}”`,
-    describeShowMore: (section: string): string => `Show more: ${section}`,
   },
 
   note: {
@@ -92,7 +91,7 @@ export const plan = {
     write: 'Write a note',
     save: 'Save note',
     chooseRecipe: 'Choose a recipe instead',
-    presets: ['Leftovers', 'Eating out', 'Takeout'],
+    presets: ['Leftovers', 'Eating out'],
     required: 'Write a few words',
     describeTooLong: (maxLength: number): string => `Use ${maxLength} characters or fewer`,
   },
@@ -108,7 +107,6 @@ export const plan = {
     },
     deselectAll: 'Leave out',
     selectAll: 'Include',
-    listed: 'On your list',
     submit: 'Add to shopping list',
     openList: 'Open shopping list',
     allListedTitle: 'Nothing more to add',
