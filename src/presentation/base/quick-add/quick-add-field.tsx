@@ -24,6 +24,7 @@ interface QuickAddFieldProps {
   /** "above" suits a field at the bottom of the screen. */
   previewPosition?: 'above' | 'below';
   autoFocus?: boolean;
+  isInvalid?: boolean;
   /** Makes the field controlled, for a parent that saves text which has not been added yet. */
   textState?: [text: string, setText: (text: string) => void];
 }
@@ -35,6 +36,7 @@ export function QuickAddField({
   onAdd,
   previewPosition = 'below',
   autoFocus,
+  isInvalid,
   textState,
 }: QuickAddFieldProps): ReactElement {
   const inputRef = useRef<NativeTextInput>(null);
@@ -85,6 +87,7 @@ export function QuickAddField({
         enterKeyHint="done"
         autoCapitalize="none"
         autoFocus={autoFocus}
+        isInvalid={isInvalid}
         onSubmitEditing={() => addLines(lines)}
         onKeyPress={Platform.OS === 'web' ? submitOnEnter : undefined}
         style={styles.input}
