@@ -36,7 +36,7 @@ function appendIngredients(values: RecipeFormValues, entries: readonly ParsedEnt
 
 /** A step that exceeds LIMITS.stepCount goes to `pendingSteps`. */
 function appendSteps(values: RecipeFormValues, steps: readonly string[]): RecipeFormValues {
-  const capacity = LIMITS.stepCount - values.steps.length;
+  const capacity = Math.max(0, LIMITS.stepCount - values.steps.length);
   return {
     ...values,
     steps: [...values.steps, ...steps.slice(0, capacity).map((text) => ({ text }))],
@@ -61,7 +61,7 @@ export function addPendingText(values: RecipeFormValues): RecipeFormValues {
   return addPendingSteps(addPendingIngredients(values));
 }
 
-/** Appends the rows of `recipe`, and overwrites no title, time or servings that rows were entered for. */
+/** Appends the rows of `recipe`. Keeps a non-blank title and minutes, and the servings of existing rows. */
 export function addParsedRecipe(values: RecipeFormValues, recipe: ParsedRecipeText): RecipeFormValues {
   const hasIngredients = values.ingredients.length > 0;
   const details = {

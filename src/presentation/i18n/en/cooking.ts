@@ -19,9 +19,8 @@ export const cooking = {
   noAlarmTitle: "Timers can't ring",
   noAlarmMessage: "Keep Rummage open, or allow its notifications in your phone's settings.",
   describeStart: (countdown: string): string => `Start ${countdown} timer`,
-  describeTimerName: (countdown: string, stepIndex: number): string =>
-    `${countdown} timer for step ${stepIndex + 1}`,
-  describeTimerAction: (action: string, timerName: string): string => `${action} ${timerName}`,
+  describeTimerAction: (action: string, countdown: string, stepIndex: number): string =>
+    `${action} ${countdown} timer for step ${stepIndex + 1}`,
   timerActions: { start: 'Start', pause: 'Pause', resume: 'Resume', cancel: 'Cancel', show: 'Show' },
   describeAlarm: (recipeTitle: string, stepIndex: number, duration: string): string =>
     `${recipeTitle}, step ${stepIndex + 1}: ${duration}`,
