@@ -41,6 +41,8 @@ export function createAppConfig(variant: keyof typeof VARIANTS, brandDirectory: 
         monochromeImage: `${brandDirectory}/adaptive-icon-monochrome.png`,
         backgroundColor: COLORS.primary,
       },
+      // Without it, Android 12 and later may delay a cooking timer's notification.
+      permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
       // Expo's template and libraries declare these. The system photo picker needs none of them.
       blockedPermissions: [
         'android.permission.READ_EXTERNAL_STORAGE',

@@ -1,5 +1,5 @@
 import { execFileSync, spawn } from 'node:child_process';
-import { mkdirSync, writeFileSync } from 'node:fs';
+import { createWriteStream, mkdirSync, writeFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 import merge from 'lodash/merge';
 import mapValues from 'lodash/mapValues';
@@ -10,6 +10,7 @@ import { assertEmulatorToolsInstalled, assertPortsFree } from './prerequisites';
 import { createServerProcess, waitForShutdownSignal } from './server-process';
 
 const READY_MESSAGE = 'All emulators ready';
+const LOG_PATH = 'emulators.log';
 const LAN_CONFIG_PATH = 'firebase.lan.json';
 
 interface EmulatorOptions {
@@ -17,6 +18,8 @@ interface EmulatorOptions {
   host?: string;
   /** Data is imported from and exported to this directory. Without it, the emulators start empty. */
   dataDirectory?: string;
+  /** Writes the emulators' output to LOG_PATH instead of the terminal. */
+  isQuiet?: boolean;
 }
 
 /** The Firebase CLI reads the listening addresses only from a config file in the project root. */
@@ -67,9 +70,10 @@ export async function runWithEmulators(
   });
   const emulators = createServerProcess(child);
   const shutdownRequest = Promise.race([waitForShutdownSignal(), emulators.exitCode]);
+  const output = options.isQuiet ? createWriteStream(LOG_PATH) : process.stdout;
   const readiness = new Promise<'ready'>((resolve) => {
     createInterface(child.stdout).on('line', (line) => {
-      console.log(line);
+      output.write(`${line}\n`);
       if (line.includes(READY_MESSAGE)) resolve('ready');
     });
   });
