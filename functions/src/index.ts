@@ -3,3 +3,4 @@ import './callable/configure-runtime';
 
 export { deleteAccount } from './account/delete-account';
 export { suggestMeals } from './meals/suggest-meals';
+export { scanPhoto } from './scan/scan-photo';

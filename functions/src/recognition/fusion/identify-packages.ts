@@ -1,0 +1,84 @@
+import isEqual from 'lodash/isEqual';
+import partition from 'lodash/partition';
+import type { Food } from '@domain/food/food';
+import { listLineage } from '@domain/food/food-index';
+import type { Box } from '@domain/scan/detection';
+import { getBoundingBox, getContainment, getOverlap } from '../box-geometry';
+import type { ObjectFinding } from '../finder';
+import { FOOD_FAMILIES, NON_FOOD_WORDS } from './data/label-words';
+import { findMentions, type Mention } from './find-mentions';
+import type { FoodCandidate } from './food-candidate';
+import type { LabelLine } from './label-lines';
+import { isInSameColumn } from './line-layout';
+import { nameProduct } from './name-product';
+import { findPackage } from './object-roles';
+import { readPackSize } from './read-pack-size';
+
+/** Where no package was located, lines this many line heights apart are taken to be on one package. */
+const MAX_NAME_GAP = 1.5;
+const MAX_DETAIL_GAP = 3.5;
+
+interface LocatedMention extends Mention {
+  packageBox: Box | undefined;
+}
+
+function isOnSamePackage(first: LocatedMention, second: LocatedMention): boolean {
+  if (getOverlap(first.box, second.box) > 0.5) return true;
+  if (first.packageBox && second.packageBox) return getOverlap(first.packageBox, second.packageBox) > 0.8;
+  return isInSameColumn(first.line.geometry, second.line.geometry, MAX_NAME_GAP);
+}
+
+function groupByPackage(mentions: readonly LocatedMention[]): LocatedMention[][] {
+  let groups: LocatedMention[][] = [];
+  for (const mention of mentions) {
+    const [connected, separate] = partition(groups, (group) =>
+      group.some((member) => isOnSamePackage(member, mention)),
+    );
+    groups = [...separate, [...connected.flat(), mention]];
+  }
+  return groups;
+}
+
+function listPackageLines(
+  head: Mention,
+  packageBox: Box | undefined,
+  lines: readonly LabelLine[],
+): LabelLine[] {
+  return lines.filter((line) =>
+    packageBox
+      ? getContainment(line.box, packageBox) > 0.7
+      : isInSameColumn(head.line.geometry, line.geometry, MAX_DETAIL_GAP),
+  );
+}
+
+/** Whether the variety is legible changes from photo to photo, and two scans of one carton should merge. */
+function generalizeVariety(food: Food): Food {
+  const family = listLineage(food).find((ancestor) => FOOD_FAMILIES.has(ancestor.name));
+  return family && isEqual(family.diets, food.diets) ? family : food;
+}
+
+/** Returns one candidate for each package whose text names a food. */
+export function identifyPackages(
+  lines: readonly LabelLine[],
+  objects: readonly ObjectFinding[],
+): FoodCandidate[] {
+  const mentions = findMentions(lines).map((mention) => ({
+    ...mention,
+    packageBox: findPackage(mention.box, objects)?.box,
+  }));
+  return groupByPackage(mentions).flatMap((group) => {
+    const product = nameProduct(group);
+    if (product === null) return [];
+    const packageBox = findPackage(product.head.box, objects)?.box;
+    const packageLines = listPackageLines(product.head, packageBox, lines);
+    if (packageLines.some((line) => line.words.some((word) => NON_FOOD_WORDS.has(word)))) return [];
+    return {
+      food: generalizeVariety(product.food),
+      box: packageBox ?? getBoundingBox([...group, ...packageLines].map(({ box }) => box)),
+      confidence: product.confidence,
+      alternatives: [product.food.name, ...group.map(({ term }) => term.food.name)],
+      isFromLabel: true,
+      packSize: readPackSize(packageLines, product.food),
+    };
+  });
+}

@@ -1,0 +1,42 @@
+import { distance } from 'fastest-levenshtein';
+import groupBy from 'lodash/groupBy';
+import minBy from 'lodash/minBy';
+import once from 'lodash/once';
+import range from 'lodash/range';
+import { getLabelTermsByKey, type LabelTerm } from './label-terms';
+import { isKnownWord } from './tokenize-label';
+
+/** A term tolerates one wrong, missing or extra letter for each this many letters. */
+const LETTERS_PER_EDIT = 4;
+const MIN_CORRECTABLE_LENGTH = 5;
+const MAX_EDIT_COUNT = 2;
+
+export interface TermMatch {
+  term: LabelTerm;
+  editCount: number;
+}
+
+const getTermsByLength = once(() => groupBy([...getLabelTermsByKey().values()], (term) => term.key.length));
+
+function findClosestTerm(key: string): TermMatch | null {
+  const lengths = range(
+    Math.max(MIN_CORRECTABLE_LENGTH, key.length - MAX_EDIT_COUNT),
+    key.length + MAX_EDIT_COUNT + 1,
+  );
+  const matches = lengths
+    .flatMap((length) => getTermsByLength()[length] ?? [])
+    .map((term) => ({ term, editCount: distance(key, term.key) }))
+    .filter(
+      ({ term, editCount }) => editCount <= Math.min(MAX_EDIT_COUNT, term.key.length / LETTERS_PER_EDIT),
+    );
+  return minBy(matches, (match) => match.editCount) ?? null;
+}
+
+/** Returns the term that all of `words` spell. Only text with an unknown word can be an OCR error. */
+export function matchTerm(words: readonly string[]): TermMatch | null {
+  const key = words.join('');
+  const term = getLabelTermsByKey().get(key);
+  if (term) return { term, editCount: 0 };
+  const isCorrectable = key.length >= MIN_CORRECTABLE_LENGTH && !words.every(isKnownWord);
+  return isCorrectable ? findClosestTerm(key) : null;
+}
