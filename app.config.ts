@@ -23,8 +23,7 @@ export function createAppConfig(variant: keyof typeof VARIANTS, brandDirectory: 
     description,
     version,
     platforms: ['ios', 'android', 'web'],
-    // Google's sign-in redirects to the application id.
-    scheme: [scheme, applicationId],
+    scheme,
     userInterfaceStyle: 'automatic',
     icon: `${brandDirectory}/icon.png`,
     ios: {
@@ -34,6 +33,8 @@ export function createAppConfig(variant: keyof typeof VARIANTS, brandDirectory: 
     },
     android: {
       package: applicationId,
+      // Google's sign-in redirects to this scheme. On iOS, Expo registers the bundle id by default.
+      scheme: applicationId,
       // A restored backup would replay another device's outbox.
       allowBackup: false,
       adaptiveIcon: {

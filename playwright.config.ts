@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { LOOPBACK_HOST } from './dev/emulator-settings';
 import { LOCAL_ENVIRONMENT } from './dev/local-environment';
@@ -7,7 +8,10 @@ const EXPORT_URL = `http://${LOOPBACK_HOST}:${EXPORT_PORT}`;
 
 const exportServer = {
   cwd: 'dev',
-  command: `npx expo export --platform web && npx sirv dist --single --quiet --host ${LOOPBACK_HOST} --port ${EXPORT_PORT}`,
+  command: [
+    `npx expo export --platform web --max-workers ${availableParallelism()}`,
+    `npx sirv dist --single --quiet --host ${LOOPBACK_HOST} --port ${EXPORT_PORT}`,
+  ].join(' && '),
   env: LOCAL_ENVIRONMENT,
   url: EXPORT_URL,
   timeout: 300_000,

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 import sumBy from 'lodash/sumBy';
@@ -17,6 +18,8 @@ const sourceMapSchema = z.object({
 
 function exportBundles(): void {
   const args = ['export', '--platform', 'all', '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
+  // Metro's default uses one worker on two cores.
+  args.push('--max-workers', String(availableParallelism()));
   // The Hermes compiler is not published for Linux on Arm.
   if (process.platform === 'linux' && process.arch === 'arm64') args.push('--no-bytecode');
   execFileSync('expo', args, { stdio: 'inherit' });

@@ -1,4 +1,5 @@
 import { spawn } from 'node:child_process';
+import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { createDemoKitchen } from '../../dev/demo-kitchen/demo-kitchen';
 import { LOOPBACK_HOST } from '../../dev/emulator-settings';
@@ -29,6 +30,15 @@ async function seedDemoAccount(): Promise<void> {
   console.log('The sign-in button opens the demo kitchen. If you are already signed in, sign out first.');
 }
 
+function printLanUrls(): void {
+  for (const networkInterface of Object.values(networkInterfaces()).flat()) {
+    if (networkInterface?.family === 'IPv4' && !networkInterface.internal) {
+      console.log(`On a phone with Expo Go, open exp://${networkInterface.address}:${METRO_PORT}`);
+    }
+  }
+  console.warn('Anyone on this network can now read and change the data in the emulators.');
+}
+
 function startMetro(flags: Flags): ServerProcess {
   const args = ['start', 'dev', flags.lan ? '--lan' : '--localhost', '--port', String(METRO_PORT)];
   const env = {
@@ -48,10 +58,9 @@ runCommand(async () => {
 
   await runWithEmulators({ host, dataDirectory: DATA_DIRECTORY }, async (shutdownRequest) => {
     if (flags.demo) await seedDemoAccount();
-    if (flags.lan) console.warn('Anyone on this network can now read and change the data in the emulators.');
+    if (flags.lan) printLanUrls();
 
     const metro = startMetro(flags);
-    // In a terminal, Expo reads Ctrl-C as a key press and exits, so no signal reaches this process.
     await Promise.race([shutdownRequest, metro.exitCode]);
     await metro.stop();
     process.exitCode = (await metro.exitCode) ?? 0;
