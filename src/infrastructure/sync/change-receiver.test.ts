@@ -1,7 +1,14 @@
 import { putRow } from '@domain/household/row-change';
-import { launchApp, relaunchApp, runPendingRequests, setAppOnline } from './__fixtures__/engine-harness';
+import {
+  launchApp,
+  relaunchApp,
+  runPendingRequests,
+  setAppOnline,
+  waitForCursors,
+} from './__fixtures__/engine-harness';
 import { FakeServer } from './__fixtures__/fake-server';
 import { buildItemWrite, SAMPLE_ROWS } from './__fixtures__/sample-rows';
+import { COMMIT_WINDOW_MS } from './observe-collection-changes';
 
 jest.useFakeTimers();
 
@@ -13,14 +20,34 @@ beforeEach(() => {
 
 describe('a relaunch', () => {
   it('reads only the rows that have changed', async () => {
-    server.storeRows(buildItemWrite('egg'), buildItemWrite('milk'));
     const app = await launchApp(server);
+    server.storeRows(buildItemWrite('egg'), buildItemWrite('milk'));
+    await waitForCursors();
     await app.killProcess();
     server.storeRows(buildItemWrite('rice'));
     server.rowReadCount = 0;
     const relaunched = await relaunchApp(server, app);
     expect(relaunched.getSnapshot().inventory).toHaveLength(3);
     expect(server.rowReadCount).toBe(1);
+  });
+
+  it('directly after the initial sync reads no row again', async () => {
+    server.storeRows(buildItemWrite('egg'));
+    await jest.advanceTimersByTimeAsync(COMMIT_WINDOW_MS);
+    await relaunchApp(server, await launchApp(server));
+    await waitForCursors();
+    expect(server.rowReadCount).toBe(1);
+  });
+
+  it('receives a write that committed after one with a later syncedAt', async () => {
+    const app = await launchApp(server);
+    const slowWrite = { ...buildItemWrite('egg'), syncedAt: (Date.now() - 50) * 1000 };
+    server.storeRows(buildItemWrite('milk'));
+    await runPendingRequests();
+    await app.killProcess();
+    server.rows.set('inventory/egg', slowWrite);
+    const relaunched = await relaunchApp(server, app);
+    expect(relaunched.getSnapshot().inventory).toHaveLength(2);
   });
 
   it('keeps the scan usage while offline', async () => {
@@ -84,6 +111,7 @@ describe('an unreadable server row', () => {
 
   it('is not reported again on the next launch', async () => {
     server.storeRows(unreadableRow);
+    await jest.advanceTimersByTimeAsync(COMMIT_WINDOW_MS);
     const app = await relaunchApp(server, await launchApp(server));
     expect(app.problems).toEqual([]);
   });

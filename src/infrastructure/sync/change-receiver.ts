@@ -1,39 +1,36 @@
 import type { Unsubscribe } from '@core/unsubscribe';
 import type { CollectionName } from '@domain/household/collections';
-import type { SyncProblem } from '@domain/household/household-repository';
-import type { Replica } from './replica/replica';
+import { observeCollectionChanges } from './observe-collection-changes';
 import { RetryTimer } from './retry-timer';
 import { COLLECTION_NAMES } from './row-version';
-import type { CollectionUpdate, RemoteStore } from './sync-ports';
+import type { SyncContext } from './sync-context';
+import type { CollectionUpdate } from './sync-ports';
 
-/** Applies the server's changes to the replica, resuming each collection from its cursor. */
+/** Listens to every collection and the scan counter, and restarts the listeners after a failure. */
 export class ChangeReceiver {
-  private readonly currentCollections = new Set<CollectionName>();
+  private readonly caughtUpCollections = new Set<CollectionName>();
   private readonly retryTimer = new RetryTimer(() => this.startListening());
   private subscriptions: Unsubscribe[] = [];
 
   constructor(
-    private readonly replica: Replica,
-    private readonly remote: RemoteStore,
-    private readonly reportProblem: (problem: SyncProblem) => void,
-    /** Receives true while every collection has caught up with the server. */
-    private readonly onStatus: (isCurrent: boolean) => void,
+    private readonly context: SyncContext,
+    /** Receives true once every collection has caught up with the server, and false when listening stops. */
+    private readonly onStatus: (hasCaughtUp: boolean) => void,
   ) {}
 
   startListening(): void {
+    if (this.subscriptions.length > 0) return;
+    this.retryTimer.cancelRetry();
+    const { replica, remote } = this.context;
     const onError = (): void => this.handleError();
-    const { cursors } = this.replica.getState();
     this.subscriptions = [
       ...COLLECTION_NAMES.map((collection) =>
-        this.remote.observeCollection(collection, cursors[collection] ?? 0, {
+        observeCollectionChanges(collection, this.context, {
           onNext: (update) => this.handleUpdate(collection, update),
           onError,
         }),
       ),
-      this.remote.observeScanUsage({
-        onNext: (scanUsage) => this.replica.updateState({ scanUsage }),
-        onError,
-      }),
+      remote.observeScanUsage({ onNext: (scanUsage) => replica.updateState({ scanUsage }), onError }),
     ];
   }
 
@@ -41,7 +38,7 @@ export class ChangeReceiver {
     this.retryTimer.cancelRetry();
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.subscriptions = [];
-    this.currentCollections.clear();
+    this.caughtUpCollections.clear();
     this.onStatus(false);
   }
 
@@ -50,15 +47,14 @@ export class ChangeReceiver {
     this.retryTimer.runScheduledRetry();
   }
 
-  private handleUpdate(collection: CollectionName, update: CollectionUpdate): void {
-    this.replica.applyCollectionUpdate(collection, update);
-    const hasUnreadableRow = update.rows.some(({ row, deleted }) => row === null && !deleted);
-    if (hasUnreadableRow) this.reportProblem({ type: 'corrupt-row', collection });
-    if (update.isCurrent) this.currentCollections.add(collection);
-    else this.currentCollections.delete(collection);
-    const isCurrent = this.currentCollections.size === COLLECTION_NAMES.length;
-    if (isCurrent) this.retryTimer.resetDelay();
-    this.onStatus(isCurrent);
+  private handleUpdate(collection: CollectionName, { rows, isCurrent }: CollectionUpdate): void {
+    const hasUnreadableRow = rows.some(({ row, deleted }) => row === null && !deleted);
+    if (hasUnreadableRow) this.context.reportProblem({ type: 'corrupt-row', collection });
+    if (!isCurrent) return;
+    this.caughtUpCollections.add(collection);
+    if (this.caughtUpCollections.size < COLLECTION_NAMES.length) return;
+    this.retryTimer.resetDelay();
+    this.onStatus(true);
   }
 
   private handleError(): void {

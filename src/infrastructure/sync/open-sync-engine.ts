@@ -48,10 +48,9 @@ export async function openSyncEngine(options: SyncEngineOptions): Promise<Househ
   const store = new DeviceStore(storage, format, () => reportProblem({ type: 'storage-failed' }));
   const replica = new Replica(store, await loadStoredData(storage, format, reportProblem));
   const clock = new ServerClock(replica, remote, getDeviceTime);
-  const sender = new OutboxSender(replica, remote, clock, reportProblem);
-  const receiver = new ChangeReceiver(replica, remote, reportProblem, (isCurrent) =>
-    sender.setEnabled(isCurrent),
-  );
+  const context = { replica, remote, clock, reportProblem };
+  const sender = new OutboxSender(context);
+  const receiver = new ChangeReceiver(context, (hasCaughtUp) => sender.setEnabled(hasCaughtUp));
 
   const unsubscribeFromStorage = observeExternalWrites((key, value) => {
     const entry = format.isEntryKey(key) ? format.decodeEntry(key, value) : null;
@@ -63,9 +62,9 @@ export async function openSyncEngine(options: SyncEngineOptions): Promise<Househ
   });
   const unsubscribeFromConnectivity = connectivity.observeOnline((isOnline) => {
     remote.setNetworkEnabled(isOnline);
-    if (isOnline) receiver.skipBackoff();
+    if (isOnline) receiver.startListening();
+    else receiver.stopListening();
   });
-  receiver.startListening();
   // After a failure the last known offset stays in use, and the sender measures again before it writes.
   if (!clock.isOffsetReliable()) clock.measureOffset().catch(noop);
 

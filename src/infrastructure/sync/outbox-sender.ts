@@ -1,9 +1,7 @@
-import type { SyncProblem } from '@domain/household/household-repository';
-import type { Replica } from './replica/replica';
 import { RetryTimer } from './retry-timer';
 import { getEditTimestamp, type Row, type RowWrite } from './row-version';
-import { CLOCK_TOLERANCE_MS, type ServerClock } from './server-clock';
-import type { RemoteStore } from './sync-ports';
+import { CLOCK_TOLERANCE_MS } from './server-clock';
+import type { SyncContext } from './sync-context';
 
 const MAX_CONCURRENT_WRITES = 20;
 
@@ -14,7 +12,7 @@ function getRowLabel(row: Row): string | null {
 }
 
 /**
- * Sends the outbox, one request per row, while the replica has caught up with the server.
+ * Sends the outbox, one request per row, once the replica has caught up with the server.
  *
  * The server gives a stale write, an invalid write and an expired token the same error. A write is stale if
  * the server has a later row. Otherwise it is sent once more after a clock measurement, which succeeds only
@@ -29,17 +27,11 @@ export class OutboxSender {
   private isSending = false;
   private isClockVerified = false;
 
-  constructor(
-    private readonly replica: Replica,
-    private readonly remote: RemoteStore,
-    private readonly clock: ServerClock,
-    private readonly reportProblem: (problem: SyncProblem) => void,
-  ) {}
+  constructor(private readonly context: SyncContext) {}
 
   setEnabled(isEnabled: boolean): void {
-    if (isEnabled === this.isEnabled) return;
     this.isEnabled = isEnabled;
-    this.isClockVerified = false;
+    if (!isEnabled) this.isClockVerified = false;
     this.retryTimer.cancelRetry();
     void this.sendQueuedWrites();
   }
@@ -62,20 +54,21 @@ export class OutboxSender {
   }
 
   private getUnsentWrites(): RowWrite[] {
-    return this.replica.getQueuedWrites().filter((write) => !this.acceptedWrites.has(write));
+    return this.context.replica.getQueuedWrites().filter((write) => !this.acceptedWrites.has(write));
   }
 
   /** Measures the clock, and moves any timestamp that a wrong clock put in the future back to now. */
   private async verifyClock(): Promise<void> {
-    await this.clock.measureOffset();
+    const { replica, clock } = this.context;
+    await clock.measureOffset();
     if (!this.isEnabled) return;
     this.isClockVerified = true;
-    const now = this.clock.getCurrentTime();
+    const now = clock.getCurrentTime();
     const correctedWrites = this.getUnsentWrites().flatMap((write) => {
-      const updatedAt = getEditTimestamp(now, this.replica.getServerRow(write));
+      const updatedAt = getEditTimestamp(now, replica.getServerRow(write));
       return write.updatedAt > updatedAt + CLOCK_TOLERANCE_MS ? [{ ...write, updatedAt }] : [];
     });
-    await this.replica.replaceWrites(correctedWrites);
+    await replica.replaceWrites(correctedWrites);
   }
 
   private async sendBatch(): Promise<void> {
@@ -84,23 +77,24 @@ export class OutboxSender {
   }
 
   private async sendWrite(write: RowWrite): Promise<void> {
-    const outcome = await this.remote.writeRow(write);
+    const outcome = await this.context.remote.writeRow(write);
     if (outcome === 'accepted') this.acceptedWrites.add(write);
     else await this.handleRejection(write);
   }
 
   private async handleRejection(write: RowWrite): Promise<void> {
-    const serverRow = await this.remote.fetchRow(write);
-    if (serverRow) this.replica.mergeServerRows([serverRow]);
-    const isSuperseded = !this.replica.isQueued(write);
+    const { replica, remote, reportProblem } = this.context;
+    const serverRow = await remote.fetchRow(write);
+    if (serverRow) replica.mergeServerRows([serverRow]);
+    const isSuperseded = !replica.isQueued(write);
     if (isSuperseded) return;
     if (this.rejectedWrites.has(write)) {
-      this.reportProblem({
+      reportProblem({
         type: 'write-refused',
         collection: write.collection,
         rowLabel: getRowLabel(write.row),
       });
-      this.replica.discardWrite(write);
+      replica.discardWrite(write);
     } else {
       this.rejectedWrites.add(write);
       this.isClockVerified = false;

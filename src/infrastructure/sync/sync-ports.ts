@@ -18,8 +18,6 @@ export interface CollectionUpdate {
   rows: ServerRow[];
   /** True while the listener is connected and has caught up with the server. */
   isCurrent: boolean;
-  /** Every row with a `syncedAt` up to this value has been delivered. Null when that is not certain. */
-  cursor: number | null;
 }
 
 /** A listener ends after it calls `onError`. */
@@ -36,6 +34,8 @@ export interface RemoteStore {
     cursor: number,
     observer: RemoteObserver<CollectionUpdate>,
   ): Unsubscribe;
+  /** Reads the rows whose `syncedAt` is after `cursor`. Rejects when the server cannot be read. */
+  fetchChanges(collection: CollectionName, cursor: number): Promise<ServerRow[]>;
   observeScanUsage(observer: RemoteObserver<ScanUsage | null>): Unsubscribe;
   /** Stays pending while the server is unreachable. */
   writeRow(write: RowWrite): Promise<'accepted' | 'rejected'>;

@@ -41,7 +41,7 @@ export async function openAppInstance(remote: RemoteStore, options: InstanceOpti
     createId: randomUUID,
   });
   const problems: SyncProblem[] = [];
-  repository.observeProblems((problem) => problems.push(problem));
+  const stopRecordingProblems = repository.observeProblems((problem) => problems.push(problem));
   return {
     ...repository,
     storage,
@@ -49,6 +49,7 @@ export async function openAppInstance(remote: RemoteStore, options: InstanceOpti
     problems,
     setOnline: (isOnline) => onlineState.setState(isOnline),
     killProcess: () => {
+      stopRecordingProblems();
       connection.remainingWriteCount = 0;
       return repository.close();
     },

@@ -1,9 +1,15 @@
+import { COMMIT_WINDOW_MS } from '../observe-collection-changes';
 import { type AppInstance, type InstanceOptions, openAppInstance } from './app-instance';
 import { FakeRemote, type FakeServer } from './fake-server';
 
 /** Runs the requests in progress. It advances less time than the first retry delay. Needs fake timers. */
 export function runPendingRequests(): Promise<void> {
   return jest.advanceTimersByTimeAsync(100);
+}
+
+/** Advances time until the cursors have passed the rows received so far. */
+export function waitForCursors(): Promise<void> {
+  return jest.advanceTimersByTimeAsync(2 * COMMIT_WINDOW_MS);
 }
 
 export async function launchApp(server: FakeServer, options: InstanceOptions = {}): Promise<AppInstance> {

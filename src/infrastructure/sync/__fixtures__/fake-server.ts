@@ -20,7 +20,7 @@ export class FakeServer {
 
   storeRows(...versions: Omit<ServerRow, 'syncedAt'>[]): void {
     for (const version of versions) {
-      this.lastSyncedAt += 1;
+      this.lastSyncedAt = Math.max(Date.now() * 1000, this.lastSyncedAt + 1);
       this.rows.set(getRowKey(version), { ...structuredClone(version), syncedAt: this.lastSyncedAt });
     }
     this.notifyListeners();
@@ -30,6 +30,10 @@ export class FakeServer {
     return [...this.rows.values()]
       .filter((version) => version.collection === collection && !version.deleted)
       .map((version) => version.row);
+  }
+
+  getChanges(collection: CollectionName, cursor: number): ServerRow[] {
+    return [...this.rows.values()].filter((row) => row.collection === collection && row.syncedAt > cursor);
   }
 
   notifyListeners(): void {
@@ -53,24 +57,28 @@ export class FakeRemote implements RemoteStore {
 
   observeCollection(
     collection: CollectionName,
-    initialCursor: number,
+    cursor: number,
     observer: RemoteObserver<CollectionUpdate>,
   ): Unsubscribe {
-    let cursor = initialCursor;
+    const deliveredRows = new Set<ServerRow>();
     return this.addListener(() => {
-      if (!this.isNetworkEnabled) return observer.onNext({ rows: [], isCurrent: false, cursor: null });
       if (!this.server.isTokenValid) return observer.onError();
-      const rows = [...this.server.rows.values()].filter(
-        (row) => row.collection === collection && row.syncedAt > cursor,
-      );
+      const rows = this.server.getChanges(collection, cursor).filter((row) => !deliveredRows.has(row));
+      for (const row of rows) deliveredRows.add(row);
       this.server.rowReadCount += rows.length;
-      cursor = Math.max(cursor, ...rows.map((row) => row.syncedAt));
-      observer.onNext({ rows, isCurrent: true, cursor });
+      observer.onNext({ rows, isCurrent: true });
     });
   }
 
+  async fetchChanges(collection: CollectionName, cursor: number): Promise<ServerRow[]> {
+    this.assertAccess();
+    const rows = this.server.getChanges(collection, cursor);
+    this.server.rowReadCount += rows.length;
+    return rows;
+  }
+
   observeScanUsage(observer: RemoteObserver<ScanUsage | null>): Unsubscribe {
-    return this.addListener(() => this.isNetworkEnabled && observer.onNext(this.server.scanUsage));
+    return this.addListener(() => observer.onNext(this.server.scanUsage));
   }
 
   async writeRow(write: RowWrite): Promise<'accepted' | 'rejected'> {
@@ -93,7 +101,6 @@ export class FakeRemote implements RemoteStore {
 
   setNetworkEnabled(isEnabled: boolean): void {
     this.isNetworkEnabled = isEnabled;
-    this.server.notifyListeners();
   }
 
   private assertAccess(): void {

@@ -7,6 +7,7 @@ import {
   enableNetwork,
   type Firestore,
   getDocFromServer,
+  getDocsFromServer,
   onSnapshot,
   orderBy,
   query,
@@ -14,6 +15,7 @@ import {
   serverTimestamp,
   setDoc,
   startAfter,
+  where,
 } from 'firebase/firestore';
 import type { CollectionName } from '@domain/household/collections';
 import type { ServerRow } from '../row-version';
@@ -29,13 +31,11 @@ import {
 const WITH_METADATA = { includeMetadataChanges: true };
 
 /** The SDK overlays this device's in-flight writes on its snapshots. Those documents are left out. */
-function getChangedServerRows(collectionName: CollectionName, snapshot: QuerySnapshot): ServerRow[] {
-  return snapshot
-    .docChanges(WITH_METADATA)
-    .filter((change) => change.type !== 'removed' && !change.doc.metadata.hasPendingWrites)
+function decodeServerRows(collectionName: CollectionName, documents: DocumentSnapshot[]): ServerRow[] {
+  return documents
+    .filter((document) => !document.metadata.hasPendingWrites)
     .flatMap(
-      (change) =>
-        decodeRowDocument({ collection: collectionName, id: change.doc.id }, change.doc.data()) ?? [],
+      (document) => decodeRowDocument({ collection: collectionName, id: document.id }, document.data()) ?? [],
     );
 }
 
@@ -52,22 +52,29 @@ export function createFirestoreRemote(firestore: Firestore, userId: string): Rem
   let isNetworkEnabled = true;
 
   return {
-    observeCollection: (collectionName, initialCursor, { onNext, onError }) => {
-      // Unlike a where() filter, startAfter() keeps a document in the result while its server timestamp is
-      // pending. hasPendingWrites is then true until the listener has received every earlier change.
+    observeCollection: (collectionName, cursor, { onNext, onError }) => {
+      // Unlike where(), startAfter() keeps a document in the result while its server timestamp is pending.
       const changedRows = query(
         collection(userDocument, collectionName),
         orderBy('syncedAt'),
-        startAfter(fromEpochMicroseconds(initialCursor)),
+        startAfter(fromEpochMicroseconds(cursor)),
       );
-      let cursor = initialCursor;
       function handleSnapshot(snapshot: QuerySnapshot): void {
-        const { fromCache, hasPendingWrites } = snapshot.metadata;
-        const rows = getChangedServerRows(collectionName, snapshot);
-        for (const { syncedAt } of rows) cursor = Math.max(cursor, syncedAt);
-        onNext({ rows, isCurrent: !fromCache, cursor: fromCache || hasPendingWrites ? null : cursor });
+        const changes = snapshot.docChanges(WITH_METADATA).filter((change) => change.type !== 'removed');
+        const documents = changes.map((change) => change.doc);
+        onNext({
+          rows: decodeServerRows(collectionName, documents),
+          isCurrent: !snapshot.metadata.fromCache,
+        });
       }
       return onSnapshot(changedRows, WITH_METADATA, handleSnapshot, onError);
+    },
+
+    fetchChanges: async (collectionName, cursor) => {
+      // This query must differ from the listener's, or the SDK answers it from the listener's result.
+      const isChanged = where('syncedAt', '>', fromEpochMicroseconds(cursor));
+      const snapshot = await getDocsFromServer(query(collection(userDocument, collectionName), isChanged));
+      return decodeServerRows(collectionName, snapshot.docs);
     },
 
     observeScanUsage: ({ onNext, onError }) => {

@@ -17,7 +17,6 @@ import {
 import type { DeviceStore } from '../storage/device-store';
 import type { StoredData } from '../storage/load-stored-data';
 import type { JournalRecord, SyncState } from '../storage/storage-format';
-import type { CollectionUpdate } from '../sync-ports';
 import { Outbox } from './outbox';
 import { ServerCopy } from './server-copy';
 import { VisibleRows } from './visible-rows';
@@ -48,6 +47,10 @@ export class Replica {
 
   getState(): SyncState {
     return this.state;
+  }
+
+  getCursor(collection: CollectionName): number {
+    return this.state.cursors[collection] ?? 0;
   }
 
   getVersion(reference: RowReference): RowVersion | undefined {
@@ -94,10 +97,12 @@ export class Replica {
     this.saveJournal();
   }
 
-  applyCollectionUpdate(collection: CollectionName, { rows, cursor }: CollectionUpdate): void {
-    if (collection === 'profile' && cursor !== null) this.hasServerConfirmedProfile = true;
-    this.mergeServerRows(rows);
-    if (cursor !== null) this.updateState({ cursors: { ...this.state.cursors, [collection]: cursor } });
+  /** Records that every row of `collection` with a `syncedAt` up to `cursor` has been merged. */
+  advanceCursor(collection: CollectionName, cursor: number): void {
+    if (collection === 'profile') this.hasServerConfirmedProfile = true;
+    this.updateState({
+      cursors: { ...this.state.cursors, [collection]: Math.max(cursor, this.getCursor(collection)) },
+    });
   }
 
   mergeServerRows(incomingRows: ServerRow[]): void {
@@ -114,9 +119,10 @@ export class Replica {
 
   updateState(changes: Partial<SyncState>): void {
     const state = { ...this.state, ...changes };
-    if (isEqual(state, this.state)) return;
-    this.state = state;
-    this.store.saveCheckpoint({ state });
+    if (!isEqual(state, this.state)) {
+      this.state = state;
+      this.store.saveCheckpoint({ state });
+    }
     this.publishRows([]);
   }
 

@@ -1,6 +1,12 @@
 import range from 'lodash/range';
 import { deleteRow, putRow } from '@domain/household/row-change';
-import { launchApp, relaunchApp, runPendingRequests, setAppOnline } from '../__fixtures__/engine-harness';
+import {
+  launchApp,
+  relaunchApp,
+  runPendingRequests,
+  setAppOnline,
+  waitForCursors,
+} from '../__fixtures__/engine-harness';
 import { FakeServer } from '../__fixtures__/fake-server';
 import { buildItemWrite, putItem, SAMPLE_ROWS } from '../__fixtures__/sample-rows';
 import { MAX_TOMBSTONES_PER_COLLECTION } from '../replica/server-copy';
@@ -31,7 +37,7 @@ describe.each(range(7))('a kill after %d storage writes', (writeCount) => {
 
   it('loses none of the rows that were being received', async () => {
     server.storeRows(...NAMES.map((name) => buildItemWrite(name)));
-    await runPendingRequests();
+    await waitForCursors();
     app = await relaunchApp(server, app);
     expect(app.getSnapshot().inventory).toHaveLength(NAMES.length);
   });
@@ -60,7 +66,7 @@ describe('full storage', () => {
     beforeEach(async () => {
       for (const name of ['milk', 'rice']) {
         server.storeRows(buildItemWrite(name));
-        await runPendingRequests();
+        await waitForCursors();
       }
     });
 

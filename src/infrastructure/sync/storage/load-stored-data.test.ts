@@ -1,4 +1,10 @@
-import { launchApp, relaunchApp, runPendingRequests, setAppOnline } from '../__fixtures__/engine-harness';
+import {
+  launchApp,
+  relaunchApp,
+  runPendingRequests,
+  setAppOnline,
+  waitForCursors,
+} from '../__fixtures__/engine-harness';
 import { FakeServer } from '../__fixtures__/fake-server';
 import { buildItemWrite, putItem } from '../__fixtures__/sample-rows';
 
@@ -23,6 +29,7 @@ beforeEach(async () => {
   server = new FakeServer();
   server.storeRows(buildItemWrite('egg'), buildItemWrite('milk'));
   app = await launchApp(server);
+  await waitForCursors();
   await setAppOnline(app, false);
   await app.commitChanges([putItem('rice')]);
 });
