@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { normalizeName } from '@domain/food/normalize-name';
-import { quantityTextSchema } from '@domain/parsing/quantity-text-schema';
+import { parseQuantity } from '@domain/parsing/parse-quantity';
 import { recipeSchema, type Recipe } from '@domain/recipe/recipe';
 import { LIMITS } from '@domain/validation/limits';
 import { ingredientRowSchema } from './form-values';
@@ -8,8 +8,9 @@ import { ingredientRowSchema } from './form-values';
 /** Parses the text of a number field against `numberSchema`. Every failure has the issue message "invalid". */
 function createNumberTextSchema<Output>(numberSchema: z.ZodType<Output>): z.ZodType<Output, string> {
   return z.string().transform((text, context) => {
-    const result = z.pipe(quantityTextSchema, numberSchema).safeParse(text);
-    if (result.success) return result.data;
+    const quantity = parseQuantity(text);
+    const result = quantity.ok ? numberSchema.safeParse(quantity.value) : null;
+    if (result?.success) return result.data;
     context.issues.push({ code: 'custom', message: 'invalid', input: text });
     return z.NEVER;
   });

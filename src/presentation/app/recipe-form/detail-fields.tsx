@@ -64,7 +64,7 @@ export function DetailFields({
             <SegmentedControl
               label={recipeForm.mealType}
               options={MEAL_TYPES}
-              optionLabels={terms.mealTypes}
+              optionLabels={recipeForm.mealTypes}
               value={field.value}
               onChange={field.onChange}
             />

@@ -21,7 +21,8 @@ export const cooking = {
   describeStart: (countdown: string): string => `Start ${countdown} timer`,
   describeTimerAction: (action: string, countdown: string, stepIndex: number): string =>
     `${action} ${countdown} timer for step ${stepIndex + 1}`,
-  timerActions: { start: 'Start', pause: 'Pause', resume: 'Resume', cancel: 'Cancel', show: 'Show' },
+  timerActions: { start: 'Start', pause: 'Pause', resume: 'Resume', cancel: 'Cancel' },
+  describeShowTimer: (label: string): string => `Show timer: ${label}`,
   describeAlarm: (recipeTitle: string, stepIndex: number, duration: string): string =>
     `${recipeTitle}, step ${stepIndex + 1}: ${duration}`,
 

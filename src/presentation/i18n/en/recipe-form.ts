@@ -1,4 +1,5 @@
 import { LIMITS } from '@domain/validation/limits';
+import { terms } from './common';
 import { formatCount, formatNumber } from './format-count';
 
 function describeLimit(limitText: string, capacity: number): string {
@@ -18,6 +19,8 @@ export const recipeForm = {
     'too-long': `Use ${LIMITS.titleLength} characters or fewer`,
   },
   mealType: 'Meal type',
+  // "Any meal" does not fit on one line with the other three at a width of 320.
+  mealTypes: { ...terms.mealTypes, any: 'Any' },
   minutes: 'Minutes',
   minutesPlaceholder: 'Optional',
   minutesErrors: { invalid: `Enter a whole number from 1 to ${LIMITS.minutes}` },

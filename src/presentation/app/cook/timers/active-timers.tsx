@@ -9,7 +9,6 @@ import { Banner } from '@presentation/base/widgets/banner';
 import { Chip } from '@presentation/base/widgets/chip';
 import { Text } from '@presentation/base/widgets/text';
 import { strings } from '@presentation/i18n/strings';
-import { describeTimerAction } from './describe-timer-action';
 import { TimerControls } from './timer-controls';
 import { useCountdown } from './use-countdown';
 
@@ -20,11 +19,11 @@ interface TimerChipProps {
 }
 
 function TimerChip({ timer, name, onPress }: TimerChipProps): ReactElement {
-  const countdown = useCountdown(timer);
+  const label = `${useCountdown(timer)} · ${name}`;
   return (
     <Chip
-      label={`${countdown} · ${name}`}
-      accessibilityLabel={describeTimerAction('show', timer)}
+      label={label}
+      accessibilityLabel={strings.cooking.describeShowTimer(label)}
       icon={timer.state.status === 'paused' ? 'pause' : 'timer-outline'}
       onPress={onPress}
     />

@@ -1,8 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { FieldError } from '@presentation/base/forms/field';
-import { TextInput } from '@presentation/base/forms/text-input';
 import { SPACE } from '@presentation/base/theme/tokens';
 import { IconButton } from '@presentation/base/widgets/icon-button';
 import { Text } from '@presentation/base/widgets/text';
@@ -10,9 +7,7 @@ import { strings } from '@presentation/i18n/strings';
 import { ScrollAnchor } from '../scroll-anchor';
 import type { FieldScroller } from '../use-field-scroll';
 import type { RecipeForm } from '../use-recipe-form';
-import { AUTO_GROW_PROPS } from './auto-grow-props';
-
-const ERROR_MESSAGES: Readonly<Record<string, string>> = strings.recipeForm.stepErrors;
+import { StepInput } from './step-input';
 
 interface StepRowProps {
   control: RecipeForm['control'];
@@ -34,10 +29,6 @@ export const StepRow = memo(function StepRow({
   const { recipeForm } = strings;
   const name = `steps.${index}.text` as const;
   const label = strings.cooking.describeStep(index);
-  const {
-    field: { value, onChange },
-    fieldState: { error, invalid },
-  } = useController({ control, name });
 
   return (
     <ScrollAnchor names={[name]} scroller={scroller}>
@@ -69,16 +60,7 @@ export const StepRow = memo(function StepRow({
           onPress={() => onRemove(index)}
         />
       </View>
-      <View style={styles.field}>
-        <TextInput
-          {...AUTO_GROW_PROPS}
-          label={label}
-          value={value}
-          onChangeText={onChange}
-          isInvalid={invalid}
-        />
-        <FieldError message={error?.message && ERROR_MESSAGES[error.message]} />
-      </View>
+      <StepInput control={control} name={name} label={label} />
     </ScrollAnchor>
   );
 });
@@ -86,5 +68,4 @@ export const StepRow = memo(function StepRow({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: 2, paddingRight: SPACE.sm },
   label: { flex: 1 },
-  field: { gap: 6, marginBottom: SPACE.xs },
 });
