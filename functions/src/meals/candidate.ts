@@ -1,20 +1,30 @@
-import type { Coverage } from '@domain/recipe/coverage';
 import type { Recipe } from '@domain/recipe/recipe';
 
-/** A recipe that meets every constraint, with the features by which a varied set is selected. */
-export interface Candidate {
-  recipe: Recipe;
-  coverage: Coverage;
-  /** Equal for all variants of one dish. */
-  dishName: string;
-  /** The food group of the main ingredient. */
+/** The properties by which a meal is scored. Foods are identified by their group. */
+export interface MealFeatures {
+  family: string | null;
+  isOwn: boolean;
   mainGroup: string;
   isMainMissing: boolean;
-  /** The food groups that the title names. */
-  titleGroups: string[];
-  /** The food groups of the required ingredients that should be used soon. */
-  useSoonGroups: string[];
+  missingCount: number;
   /** Required ingredients that are in the kitchen, staples excluded. */
   kitchenFoodCount: number;
+  /** The foods that characterize the meal: those in its title, its protein and its starch. */
+  featuredGroups: string[];
+  useSoonGroups: string[];
   hasProtein: boolean;
+}
+
+/** A recipe that meets every constraint. */
+export interface Candidate {
+  recipe: Recipe;
+  features: MealFeatures;
+}
+
+/** A dish pattern or an own recipe. Rendering is slow, so it is deferred until a preview scores well. */
+export interface CandidateSource {
+  dishName: string;
+  /** The features of each variant before the time limit is applied. */
+  previews: MealFeatures[];
+  listCandidates(): Candidate[];
 }

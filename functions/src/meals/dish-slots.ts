@@ -1,5 +1,4 @@
 import memoize from 'lodash/memoize';
-import union from 'lodash/union';
 import type { Dish, Method, Slot } from './dish';
 import { SHARED_SLOTS } from './dishes/shared-slots';
 import { listSlotNames, toStep } from './rendering/template';
@@ -25,11 +24,13 @@ function getPresence(dish: Dish, name: string): ResolvedSlot['presence'] {
   return dish.recommended?.includes(name) ? 'recommended' : 'if-available';
 }
 
-function resolveMethod(dish: Dish, method: Method): ResolvedMethod {
+/** Memoized by `method`, so dishes must not share a method object. */
+export const resolveMethod = memoize((method: Method, dish: Dish): ResolvedMethod => {
   const title = method.title ?? dish.title;
   const stepSlotNames = method.steps.flatMap((step) => listSlotNames(toStep(step).text));
   const titleSlotNames = listSlotNames(title).filter((name) => stepSlotNames.includes(name));
-  const slots = union(dish.required, titleSlotNames, stepSlotNames).map((name): ResolvedSlot => {
+  const slotNames = new Set([...dish.required, ...titleSlotNames, ...stepSlotNames]);
+  const slots = [...slotNames].map((name): ResolvedSlot => {
     const {
       foods,
       minCount = 1,
@@ -53,8 +54,4 @@ function resolveMethod(dish: Dish, method: Method): ResolvedMethod {
     };
   });
   return { ...method, title, slots };
-}
-
-export const resolveMethods = memoize((dish: Dish): ResolvedMethod[] =>
-  dish.methods.map((method) => resolveMethod(dish, method)),
-);
+});

@@ -23,8 +23,9 @@ export interface Method {
   appliances: readonly Appliance[];
   /** Replaces the dish's title. */
   title?: string;
+  minServings?: number;
   maxServings?: number;
-  /** The temperature to which the oven or air fryer is preheated. */
+  /** The temperature to which the oven, air fryer or grill is preheated. */
   celsius?: number;
   steps: readonly StepTemplate[];
 }

@@ -2,7 +2,7 @@ import type { ProfileSettings } from '@domain/profile/profile';
 import type { ResolvedSlot } from './dish-slots';
 import type { Procedure } from './foods/cooking-facts';
 import { areGroupsInConflict } from './foods/pairings';
-import { getUsePriority, type CookingFood, type Kitchen } from './kitchen';
+import type { CookingFood, Kitchen } from './kitchen';
 
 export interface FilledSlot {
   slot: ResolvedSlot;
@@ -29,12 +29,8 @@ function getCookingMinutes({ facts }: CookingFood): number {
   return facts.minutes?.fry ?? facts.minutes?.simmer ?? 0;
 }
 
-function suitsSlot(
-  food: CookingFood | null,
-  slot: ResolvedSlot,
-  profile: ProfileSettings,
-): food is CookingFood {
-  if (!food || (food.isFrozen && slot.cut === 'salad')) return false;
+function suitsSlot(food: CookingFood, slot: ResolvedSlot, profile: ProfileSettings): boolean {
+  if (food.isFrozen && slot.cut === 'salad') return false;
   return !slot.usesProcedure || findProcedure(food, profile) !== undefined;
 }
 
@@ -44,13 +40,12 @@ function rankAvailableFoods(
   { variantIndex, isQuick }: FillOptions,
 ): CookingFood[] {
   const skipsCookedFoods = isQuick && slot.presence !== 'required';
-  const foods = slot.foods
-    .map(kitchen.findAvailableFood)
-    .filter((food) => suitsSlot(food, slot, kitchen.profile))
-    .filter((food) => !skipsCookedFoods || getCookingMinutes(food) === 0)
-    .sort((a, b) =>
-      isQuick ? getCookingMinutes(a) - getCookingMinutes(b) : getUsePriority(b) - getUsePriority(a),
+  const foods = kitchen
+    .listAvailableFoods(slot.foods)
+    .filter(
+      (food) => suitsSlot(food, slot, kitchen.profile) && !(skipsCookedFoods && getCookingMinutes(food) > 0),
     );
+  if (isQuick) foods.sort((a, b) => getCookingMinutes(a) - getCookingMinutes(b));
   const offset = slot.isInTitle && foods.length > 0 ? variantIndex % foods.length : 0;
   return [...foods.slice(offset), ...foods.slice(0, offset)];
 }
@@ -88,8 +83,8 @@ export function fillSlots(
     );
     if (slot.presence === 'if-available' || foods.length >= slot.minCount) continue;
 
-    const purchasableFoods = slot.foods
-      .map((name) => kitchen.findPurchasableFood(name))
+    const purchasableFoods = kitchen
+      .listPurchasableFoods(slot.foods)
       .filter((food) => suitsSlot(food, slot, kitchen.profile));
     addFoods(filledSlot, purchasableFoods, slot.minCount);
     if (slot.presence === 'required' && foods.length < slot.minCount) return null;

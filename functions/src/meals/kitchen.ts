@@ -29,12 +29,15 @@ export interface CookingFood {
 export interface Kitchen {
   profile: ProfileSettings;
   matcher: FoodMatcher<KitchenItem>;
-  /** Returns the safe, diet-compatible item or staple that has the facts of `baseName`. */
-  findAvailableFood(baseName: FoodName): CookingFood | null;
-  findPurchasableFood(baseName: FoodName): CookingFood | null;
+  useSoonItems: ReadonlySet<KitchenItem>;
+  /** Returns the safe, diet-compatible items and staples among `baseNames`, the most urgent first. */
+  listAvailableFoods(baseNames: readonly FoodName[]): readonly CookingFood[];
+  listPurchasableFoods(baseNames: readonly FoodName[]): readonly CookingFood[];
 }
 
 const FROZEN_PREFIX = /^frozen /;
+/** The catalog ignores these words, but "soaked chickpeas" must not be served like canned ones. */
+const RAW_DESCRIPTOR = /\b(raw|uncooked|soaked)\b/i;
 const STAPLE_NAMES: readonly FoodName[] = ['salt', 'black pepper', 'water', 'oil', 'olive oil'];
 
 function findBaseName(food: Food): FoodName | null {
@@ -42,8 +45,8 @@ function findBaseName(food: Food): FoodName | null {
   const baseName = lineageNames.find(isFoodName);
   if (!baseName || lineageNames.some((name) => UNSUPPORTED_KINDS.has(name))) return null;
   if (baseName === food.name) return baseName;
-  // Canned and cooked variants cook differently from their parent, so they need facts of their own.
-  if (/\b(canned|cooked)\b/.test(food.name)) return null;
+  // Variants such as canned peas and fresh spaghetti cook differently, so they need facts of their own.
+  if (/\b(canned|cooked|fresh)\b/.test(food.name)) return null;
   const isListedKind = lineageNames.find(getCatalogFood) !== baseName;
   return FOOD_TABLE[baseName].isGeneric && isListedKind ? null : baseName;
 }
@@ -64,21 +67,22 @@ function createCookingFood(food: Food, baseName: FoodName, source: CookingFood['
 }
 
 /** Higher is used first: food to use soon, then other fresh food, then frozen food, then expired food. */
-export function getUsePriority(food: CookingFood): number {
+function getUsePriority(food: CookingFood): number {
   return Number(food.isUseSoon) * 2 - Number(food.isFrozen) - Number(food.isExpired) * 2;
 }
 
 function indexUsableItems(
   inventory: readonly KitchenItem[],
+  useSoonItems: ReadonlySet<KitchenItem>,
   { diets }: ProfileSettings,
   today: LocalDate,
 ): Map<FoodName, CookingFood> {
-  const useSoonItems = new Set(listUseSoonItems(inventory, today));
   const foodsByBaseName = new Map<FoodName, CookingFood>();
   for (const item of inventory) {
     const food = findFood(item.name);
     const baseName = food && findBaseName(food);
     if (!food || !baseName || isStaple(item.name)) continue;
+    if (FOOD_TABLE[baseName].isPrecooked && RAW_DESCRIPTOR.test(item.name)) continue;
     if (!isSafeForDiets(item.name, diets) || isUnsafeToEat(item, today)) continue;
 
     const cookingFood = {
@@ -100,24 +104,34 @@ export function createKitchen(
   today: LocalDate,
 ): Kitchen {
   const matcher = createFoodMatcher(inventory, profile.diets);
-  const foodsByBaseName = indexUsableItems(inventory, profile, today);
+  const useSoonItems = new Set(listUseSoonItems(inventory, today));
+  const foodsByBaseName = indexUsableItems(inventory, useSoonItems, profile, today);
   for (const name of STAPLE_NAMES) {
     const food = getCatalogFood(name);
     if (food) foodsByBaseName.set(name, createCookingFood(food, name, 'staple'));
   }
 
-  function findPurchasableFood(baseName: FoodName): CookingFood | null {
+  const findPurchasableFood = memoize((baseName: FoodName): CookingFood | null => {
     const food = getCatalogFood(baseName);
-    if (!food || FOOD_TABLE[baseName].isLeftover || !isSafeForDiets(baseName, profile.diets)) return null;
+    if (!food || FOOD_TABLE[baseName].isNeverPurchased || !isSafeForDiets(baseName, profile.diets))
+      return null;
     // The app would mark the ingredient as had, and point to an item that is expired or of the wrong cut.
     if (matcher.findMatches(baseName).length > 0) return null;
     return createCookingFood(food, baseName, 'purchase');
-  }
+  });
 
   return {
     profile,
     matcher,
-    findAvailableFood: (baseName) => foodsByBaseName.get(baseName) ?? null,
-    findPurchasableFood: memoize(findPurchasableFood),
+    useSoonItems,
+    listAvailableFoods: memoize((baseNames: readonly FoodName[]) =>
+      baseNames
+        .map((name) => foodsByBaseName.get(name))
+        .filter((food) => food !== undefined)
+        .sort((a, b) => getUsePriority(b) - getUsePriority(a)),
+    ),
+    listPurchasableFoods: memoize((baseNames: readonly FoodName[]) =>
+      baseNames.map((name) => findPurchasableFood(name)).filter((food) => food !== null),
+    ),
   };
 }

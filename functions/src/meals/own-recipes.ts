@@ -1,10 +1,8 @@
 import { isStaple } from '@domain/food/match-food';
-import { listUseSoonItems } from '@domain/inventory/freshness';
-import { computeCoverage } from '@domain/recipe/coverage';
 import type { Recipe } from '@domain/recipe/recipe';
 import { checkRecipeDiets } from '@domain/recipe/recipe-diets';
 import { scaleRecipe } from '@domain/recipe/scale-recipe';
-import type { Candidate } from './candidate';
+import type { CandidateSource, MealFeatures } from './candidate';
 import { areAllUnsafeToEat } from './food-safety';
 import type { Kitchen } from './kitchen';
 import type { MealRequest } from './meal-request';
@@ -21,36 +19,42 @@ function meetsConstraints(
   return conflicts.length === 0 && unknownIngredients.length === 0;
 }
 
-function toCandidate(
+function createOwnSource(
   recipe: Recipe,
-  { matcher }: Kitchen,
+  { matcher, useSoonItems }: Kitchen,
   { profile, today }: MealRequest,
-): Candidate | null {
+): CandidateSource | null {
   const requiredFoods = recipe.ingredients
     .filter(({ name, optional }) => !optional && !isStaple(name))
     .map(({ name, normalizedName }) => ({ group: normalizedName, items: matcher.findMatches(name) }));
   if (requiredFoods.some(({ items }) => areAllUnsafeToEat(items, today))) return null;
 
   const [mainFood] = requiredFoods;
-  return {
-    recipe: scaleRecipe(recipe, profile.householdSize),
-    coverage: computeCoverage(recipe.ingredients, matcher),
-    dishName: recipe.id,
+  const missingCount = requiredFoods.filter(({ items }) => items.length === 0).length;
+  const features: MealFeatures = {
+    family: recipe.dishFamily,
+    isOwn: true,
     mainGroup: mainFood?.group ?? recipe.id,
     isMainMissing: mainFood?.items.length === 0,
-    titleGroups: [],
+    missingCount,
+    kitchenFoodCount: requiredFoods.length - missingCount,
+    featuredGroups: [],
     useSoonGroups: requiredFoods
-      .filter(({ items }) => listUseSoonItems(items, today).length > 0)
+      .filter(({ items }) => items.some((item) => useSoonItems.has(item)))
       .map(({ group }) => group),
-    kitchenFoodCount: requiredFoods.filter(({ items }) => items.length > 0).length,
     // The household wrote the recipe, so it counts as a full meal whatever it contains.
     hasProtein: true,
+  };
+  return {
+    dishName: recipe.id,
+    previews: [features],
+    listCandidates: () => [{ recipe: scaleRecipe(recipe, profile.householdSize), features }],
   };
 }
 
 /** Returns the household's own recipes that meet the constraints, scaled to the household. */
-export function listOwnCandidates(kitchen: Kitchen, request: MealRequest): Candidate[] {
+export function listOwnSources(kitchen: Kitchen, request: MealRequest): CandidateSource[] {
   return request.ownRecipes
     .filter((recipe) => meetsConstraints(recipe, kitchen, request))
-    .flatMap((recipe) => toCandidate(recipe, kitchen, request) ?? []);
+    .flatMap((recipe) => createOwnSource(recipe, kitchen, request) ?? []);
 }

@@ -1,91 +1,133 @@
-import maxBy from 'lodash/maxBy';
 import sumBy from 'lodash/sumBy';
+import type { DishFamily } from '@domain/recipe/dish-family';
 import { MAX_SUGGESTION_COUNT } from '@domain/recipe/meal-suggester';
-import type { Candidate } from './candidate';
+import type { MealSlot } from '@domain/recipe/recipe';
+import type { Candidate, CandidateSource, MealFeatures } from './candidate';
+import type { MealRequest } from './meal-request';
+
+interface ScoredCandidate extends Candidate {
+  dishName: string;
+  score: number;
+}
 
 /** Variety never displaces the first meals that need no shopping. */
 const MIN_COMPLETE_MEAL_COUNT = 3;
 const MAX_REWARDED_KITCHEN_FOOD_COUNT = 5;
+const LIGHT_FAMILIES: Record<MealSlot, readonly DishFamily[]> = {
+  breakfast: [],
+  lunch: ['porridge', 'pancakes'],
+  dinner: ['wrap', 'sandwich', 'toast', 'salad', 'pancakes'],
+};
 
 const WEIGHTS = {
   neededCompleteMeal: 100,
-  missingIngredient: -12,
-  missingMainIngredient: -8,
+  missingIngredient: -13,
+  missingMainIngredient: -12,
   kitchenFood: 1,
-  protein: 4,
-  ownRecipe: 14,
-  useSoonFood: 10,
-  repeatedMainIngredient: -14,
+  protein: 5,
+  lightDish: -6,
+  ownRecipe: 16,
+  useSoonFood: 16,
+  repeatedMainIngredient: -13,
   repeatedFamily: -6,
-  repeatedTitleFood: -2,
-  shownDish: -200,
+  repeatedFeaturedFood: -2,
+  shownDish: -500,
 };
 
-function countMatches(candidates: readonly Candidate[], isMatch: (candidate: Candidate) => boolean): number {
-  return candidates.filter(isMatch).length;
-}
-
-function isComplete({ coverage }: Candidate): boolean {
-  return coverage.missing.length === 0;
-}
-
-function scoreMerit(candidate: Candidate): number {
+function scoreMerit(meal: MealFeatures, mealType: MealSlot): number {
   return (
-    WEIGHTS.missingIngredient * candidate.coverage.missing.length +
-    WEIGHTS.missingMainIngredient * Number(candidate.isMainMissing) +
-    WEIGHTS.kitchenFood * Math.min(candidate.kitchenFoodCount, MAX_REWARDED_KITCHEN_FOOD_COUNT) +
-    WEIGHTS.protein * Number(candidate.hasProtein) +
-    WEIGHTS.ownRecipe * Number(candidate.recipe.origin === 'own')
+    WEIGHTS.missingIngredient * meal.missingCount +
+    WEIGHTS.missingMainIngredient * Number(meal.isMainMissing) +
+    WEIGHTS.kitchenFood * Math.min(meal.kitchenFoodCount, MAX_REWARDED_KITCHEN_FOOD_COUNT) +
+    WEIGHTS.protein * Number(meal.hasProtein) +
+    WEIGHTS.lightDish * Number(LIGHT_FAMILIES[mealType].some((family) => family === meal.family)) +
+    WEIGHTS.ownRecipe * Number(meal.isOwn)
   );
 }
 
-/** Scores what `candidate` adds to the meals that are already `selected`. */
-function scoreContribution(candidate: Candidate, selected: readonly Candidate[]): number {
-  const { mainGroup, titleGroups, useSoonGroups, recipe } = candidate;
-  const isNeeded = isComplete(candidate) && countMatches(selected, isComplete) < MIN_COMPLETE_MEAL_COUNT;
-  // The reward for a food halves with each selected meal that already uses it.
-  const useSoonShare = sumBy(
-    useSoonGroups,
-    (group) => 0.5 ** countMatches(selected, (other) => other.useSoonGroups.includes(group)),
-  );
-  const titleRepeatCount = sumBy(titleGroups, (group) =>
-    countMatches(selected, (other) => other.titleGroups.includes(group)),
-  );
-  return (
-    WEIGHTS.neededCompleteMeal * Number(isNeeded) +
-    WEIGHTS.useSoonFood * useSoonShare +
-    WEIGHTS.repeatedMainIngredient * countMatches(selected, (other) => other.mainGroup === mainGroup) +
-    WEIGHTS.repeatedFamily *
-      countMatches(selected, (other) => other.recipe.dishFamily === recipe.dishFamily) +
-    WEIGHTS.repeatedTitleFood * titleRepeatCount
-  );
+function createCounter<Value>(values: readonly Value[]): (value: Value) => number {
+  const counts = new Map<Value, number>();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return (value) => counts.get(value) ?? 0;
+}
+
+/** Scores a meal by its own merit and by what it adds to the `selected` meals. */
+function createScorer(selected: readonly MealFeatures[], mealType: MealSlot): (meal: MealFeatures) => number {
+  const needsCompleteMeal =
+    selected.filter(({ missingCount }) => missingCount === 0).length < MIN_COMPLETE_MEAL_COUNT;
+  const countMainUses = createCounter(selected.map(({ mainGroup }) => mainGroup));
+  const countFamilyUses = createCounter(selected.map(({ family }) => family));
+  const countFeaturedUses = createCounter(selected.flatMap(({ featuredGroups }) => featuredGroups));
+  const countUseSoonUses = createCounter(selected.flatMap(({ useSoonGroups }) => useSoonGroups));
+
+  return (meal) =>
+    scoreMerit(meal, mealType) +
+    WEIGHTS.neededCompleteMeal * Number(needsCompleteMeal && meal.missingCount === 0) +
+    // The reward for a food halves with each selected meal that already uses it.
+    WEIGHTS.useSoonFood * sumBy(meal.useSoonGroups, (group) => 0.5 ** countUseSoonUses(group)) +
+    WEIGHTS.repeatedMainIngredient * countMainUses(meal.mainGroup) +
+    WEIGHTS.repeatedFamily * countFamilyUses(meal.family) +
+    WEIGHTS.repeatedFeaturedFood * sumBy(meal.featuredGroups, countFeaturedUses);
+}
+
+function usesKitchenFood({ kitchenFoodCount }: MealFeatures): boolean {
+  return kitchenFoodCount > 0;
+}
+
+/** Renders sources in order of their preview's score, until no remaining preview beats the best candidate. */
+function findBestCandidate(
+  sources: readonly CandidateSource[],
+  scoreMeal: (meal: MealFeatures) => number,
+  excludedIds: readonly string[],
+): ScoredCandidate | null {
+  const rankedSources = sources
+    .map((source) => ({
+      source,
+      previewScore: Math.max(...source.previews.filter(usesKitchenFood).map(scoreMeal)),
+    }))
+    .filter(({ previewScore }) => previewScore > -Infinity)
+    .sort((a, b) => b.previewScore - a.previewScore);
+
+  function isExcluded({ recipe }: Candidate): boolean {
+    return excludedIds.includes(recipe.id);
+  }
+
+  function wasShown(dishName: string): boolean {
+    return (
+      excludedIds.length > 0 &&
+      sources.some((source) => source.dishName === dishName && source.listCandidates().some(isExcluded))
+    );
+  }
+
+  let best: ScoredCandidate | null = null;
+  for (const { source, previewScore } of rankedSources) {
+    if (best && best.score >= previewScore) break;
+    const penalty = wasShown(source.dishName) ? WEIGHTS.shownDish : 0;
+    for (const candidate of source.listCandidates()) {
+      if (isExcluded(candidate) || !usesKitchenFood(candidate.features)) continue;
+      const score = scoreMeal(candidate.features) + penalty;
+      if (!best || score > best.score) best = { ...candidate, dishName: source.dishName, score };
+    }
+  }
+  return best;
 }
 
 /** Greedily selects different dishes. Another variant of an excluded recipe's dish is the last resort. */
 export function selectCandidates(
-  candidates: readonly Candidate[],
-  excludedIds: readonly string[],
+  sources: readonly CandidateSource[],
+  { mealType, excludedIds }: MealRequest,
 ): Candidate[] {
-  const excludedIdSet = new Set(excludedIds);
-  const shownDishNames = new Set(
-    candidates.filter(({ recipe }) => excludedIdSet.has(recipe.id)).map(({ dishName }) => dishName),
-  );
-  const selected: Candidate[] = [];
-  let remaining = candidates.filter(
-    ({ recipe, kitchenFoodCount }) => kitchenFoodCount > 0 && !excludedIdSet.has(recipe.id),
-  );
-
+  const selected: ScoredCandidate[] = [];
+  let remainingSources = sources;
   while (selected.length < MAX_SUGGESTION_COUNT) {
-    const best = maxBy(
-      remaining,
-      (candidate) =>
-        scoreMerit(candidate) +
-        scoreContribution(candidate, selected) +
-        WEIGHTS.shownDish * Number(shownDishNames.has(candidate.dishName)),
+    const scoreMeal = createScorer(
+      selected.map(({ features }) => features),
+      mealType,
     );
+    const best = findBestCandidate(remainingSources, scoreMeal, excludedIds);
     if (!best) break;
     selected.push(best);
-    remaining = remaining.filter(({ dishName }) => dishName !== best.dishName);
+    remainingSources = remainingSources.filter(({ dishName }) => dishName !== best.dishName);
   }
   return selected;
 }

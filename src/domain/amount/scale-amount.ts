@@ -76,7 +76,7 @@ function roundSpoonOrCup(quantity: number, unit: string | null): Amount {
   return { quantity: roundToStep(teaspoons, teaspoons < 1 / 4 ? 1 / 8 : 1 / 4), unit: 'tsp' };
 }
 
-export function roundToMeasurable(quantity: number, unit: string | null): Amount {
+function roundToMeasurable(quantity: number, unit: string | null): Amount {
   if (isSpoonOrCup(unit)) return roundSpoonOrCup(quantity, unit);
   const metricAmount = convertToMetric(quantity, unit, (exact) => roundToStep(exact, getMetricStep(exact)));
   return metricAmount ?? { quantity: roundToStep(quantity, getCountStep(quantity)), unit };

@@ -1,6 +1,6 @@
 import type { ProfileSettings } from '@domain/profile/profile';
 import type { Recipe } from '@domain/recipe/recipe';
-import { composeCandidates } from '../compose-candidates';
+import { createDishSource } from '../compose-candidates';
 import { ALL_DISHES } from '../dishes/all-dishes';
 import type { KitchenItem } from '../food-safety';
 import { createKitchen } from '../kitchen';
@@ -37,7 +37,7 @@ export function composeDish(
 ): Recipe | undefined {
   const request = buildRequest(items, overrides);
   const kitchen = createKitchen(request.inventory, request.profile, request.today);
-  return ALL_DISHES.filter(({ name }) => name === dishName).flatMap((dish) =>
-    composeCandidates(dish, kitchen, request),
+  return ALL_DISHES.filter(({ name }) => name === dishName).flatMap(
+    (dish) => createDishSource(dish, kitchen, request)?.listCandidates() ?? [],
   )[0]?.recipe;
 }

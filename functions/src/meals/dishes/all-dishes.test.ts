@@ -3,7 +3,7 @@ import { findFood } from '@domain/food/find-food';
 import { APPLIANCES } from '@domain/profile/profile';
 import { recipeSchema } from '@domain/recipe/recipe';
 import { buildRequest } from '../__fixtures__/meal-requests';
-import { resolveMethods } from '../dish-slots';
+import { resolveMethod } from '../dish-slots';
 import { fillSlots } from '../fill-slots';
 import { FOOD_TABLE } from '../foods/food-table';
 import { createKitchen } from '../kitchen';
@@ -11,6 +11,10 @@ import { renderRecipe } from '../rendering/render-recipe';
 import { listPlaceholders, toStep } from '../rendering/template';
 import { ALL_DISHES } from './all-dishes';
 import { SHARED_SLOTS } from './shared-slots';
+
+function resolveMethods(dish) {
+  return dish.methods.map((method) => resolveMethod(method, dish));
+}
 
 const contentSchema = recipeSchema.pick({ title: true, minutes: true, ingredients: true, steps: true });
 const methods = ALL_DISHES.flatMap((dish) => resolveMethods(dish));
@@ -24,7 +28,7 @@ function renderWith(method, names) {
     variantIndex: 0,
     isQuick: false,
   });
-  return filledSlots && renderRecipe(method, filledSlots, profile)?.content;
+  return filledSlots && renderRecipe(method, filledSlots, profile);
 }
 
 function listStepPlaceholders(method) {
@@ -99,9 +103,14 @@ describe('dish definitions', () => {
   });
 
   it('renders every method from its required slots alone', () => {
-    expect(
-      methods.filter((method) => !renderWith(method, ['cooked rice'])).map(({ title }) => title),
-    ).toEqual([]);
+    const failedMethods = methods.filter((method) => {
+      const requiredSlots = method.slots.filter(({ presence }) => presence === 'required');
+      return !renderWith(
+        method,
+        requiredSlots.map(({ foods }) => foods[0]),
+      );
+    });
+    expect(failedMethods.map(({ title }) => title)).toEqual([]);
   });
 });
 
@@ -111,7 +120,8 @@ describe('every method with every food that it accepts', () => {
   beforeAll(() => {
     recipes = methods.flatMap((method) => {
       const names = uniq(method.slots.flatMap(({ foods }) => foods));
-      return [names, ...names.map((name) => [name])].flatMap(
+      const alternativeNames = uniq(method.slots.flatMap(({ foods }) => foods.slice(1)));
+      return [names, ...alternativeNames.map((name) => [name])].flatMap(
         (kitchenNames) => renderWith(method, kitchenNames) ?? [],
       );
     });

@@ -7,12 +7,12 @@ export const BAKE_DISHES: readonly Dish[] = [
     name: 'cottage pie',
     family: 'pie',
     mealTypes: DINNER,
-    title: '{filling} and {potato} cottage pie',
+    title: '{filling} cottage pie',
     required: ['filling', 'potato', 'onion', 'vegetables'],
     recommended: ['tomatoPaste'],
     slots: {
       filling: { foods: [...GROUND_MEATS, 'canned lentil', 'vegan mince'] },
-      potato: { foods: ['potato', 'sweet potato'], portions: 1.15 },
+      potato: { foods: ['potato', 'sweet potato'], portions: 1.7 },
       vegetables: {
         foods: ['carrot', 'pea', 'mixed vegetable', 'mushroom', 'celery', 'green bean', 'corn'],
         maxCount: 2,
@@ -57,10 +57,11 @@ export const BAKE_DISHES: readonly Dish[] = [
     methods: [
       {
         appliances: ['stovetop', 'oven'],
+        minServings: 2,
         celsius: 200,
         steps: [
           'Heat the {fat} in a large pot over medium heat. {main+onion+vegetables:fry}.',
-          'Stir in the {flour+thyme}, then slowly add the {milk}. Simmer for 4 minutes, until thick, and season with the {mustard+salt+pepper}.',
+          'Stir in the {flour+thyme}, then slowly add the {milk}. Simmer for 4 minutes, until thick, and season with {mustard+salt+pepper}.',
           'Tip into a baking dish. Roll out the {pastry} to fit, lay it on top and cut a slit in the middle.',
           'Bake for 25 to 30 minutes, until the pastry is deep golden and the filling is {main:doneness}.',
         ],
@@ -86,6 +87,8 @@ export const BAKE_DISHES: readonly Dish[] = [
     methods: [
       {
         appliances: ['oven', 'stovetop'],
+        minServings: 4,
+        maxServings: 6,
         celsius: 190,
         steps: [
           'Roll the {pastry} to 3 mm thick and line a tart pan that it fits. Prick the base, line with parchment and baking weights, and bake for 15 minutes. Remove the weights and paper.',
@@ -147,7 +150,7 @@ export const BAKE_DISHES: readonly Dish[] = [
         celsius: 200,
         steps: [
           'Bring a saucepan of salted water to a boil. {vegetables:simmer}, until just tender. Drain well and tip into a baking dish[ with the {ham}].',
-          'Meanwhile, heat the {fat} in another saucepan and stir in the {flour} for 1 minute. Whisk in the {milk} and simmer for 5 minutes, until thick. Stir in half the {cheese} and season with the {mustard+salt+pepper}.',
+          'Meanwhile, heat the {fat} in another saucepan and stir in the {flour} for 1 minute. Whisk in the {milk} and simmer for 5 minutes, until thick. Stir in half the {cheese} and season with {mustard+salt+pepper}.',
           'Pour the sauce over, top with the remaining {cheese} and bake for 18 minutes, until golden.',
         ],
       },
@@ -172,7 +175,7 @@ export const BAKE_DISHES: readonly Dish[] = [
         celsius: 220,
         steps: [
           'Brush the {vegetable} with the {oliveOil} and roast on a sheet pan for 20 minutes, until soft and golden.',
-          'Season the {sauceTomato} with the {garlic+oregano+salt+pepper}. Layer with the {vegetable+basil} and the {cheese+parmesan} in a baking dish, ending with cheese.',
+          'Season the {sauceTomato} with {garlic+oregano+salt+pepper}. Layer with the {vegetable+basil} and the {cheese+parmesan} in a baking dish, ending with cheese.',
           'Bake for 20 minutes, until bubbling. Let stand for 5 minutes.',
         ],
       },
@@ -212,7 +215,7 @@ export const BAKE_DISHES: readonly Dish[] = [
     name: 'meatloaf',
     family: 'bake',
     mealTypes: DINNER,
-    title: 'Mini {meat} meatloaves with roasted {vegetables:plural}',
+    title: 'Mini meatloaves with roasted {vegetables:plural}',
     required: ['meat', 'vegetables', 'crumbs', 'egg', 'onion'],
     recommended: ['ketchup'],
     slots: {

@@ -28,6 +28,7 @@ export const BOWL_DISHES: readonly Dish[] = [
       beans: { foods: CHILI_BEANS },
       toppings: {
         foods: ['avocado', 'tomato', 'canned corn', 'lettuce', 'bell pepper'],
+        minCount: 2,
         maxCount: 3,
         portions: 1.4,
         cut: 'salad',
@@ -77,7 +78,7 @@ export const BOWL_DISHES: readonly Dish[] = [
         steps: [
           '{rice:cook}',
           'Heat half the {oil} in a large frying pan over high heat. {vegetables:stir-fry}. Toss with the {garlic+soySauce} and lift out.',
-          'Fry the {egg} in the remaining {oil} over medium heat for 3 minutes, until the white is set.',
+          'Fry the {egg} in the remaining {oil} over medium heat for 3 minutes, until no runny white is left.',
           'Top the {rice} with the vegetables and {egg}. Add the {sesameOil+chiliSauce} and mix at the table.',
         ],
       },
@@ -92,6 +93,7 @@ export const BOWL_DISHES: readonly Dish[] = [
     slots: {
       vegetables: {
         foods: [...STEAMING_VEGETABLES, 'sweet potato', 'squash'],
+        minCount: 2,
         maxCount: 3,
         portions: 2,
         cut: 'chunk',
@@ -202,7 +204,7 @@ export const BOWL_DISHES: readonly Dish[] = [
         steps: [
           '{rice:cook}',
           {
-            text: 'Heat the {fat} in a frying pan over medium-high heat and fry the {egg} for 3 minutes, until the edges are crisp and the whites are set.',
+            text: 'Heat the {fat} in a frying pan over medium-high heat and fry the {egg} for 3 minutes, until crisp at the edges with no runny white left.',
             servingsPerBatch: 3,
           },
           'Splash the {soySauce} into the pan, then slide everything onto the {rice}. [Top with the {topping+sesameOil+greenOnion}.]',
@@ -214,11 +216,11 @@ export const BOWL_DISHES: readonly Dish[] = [
     name: 'roasted vegetable bowl',
     family: 'bowl',
     mealTypes: LUNCH_OR_DINNER,
-    title: 'Roasted {vegetables+chickpeas} {grain} bowl',
+    title: '{grain} bowl with roasted {vegetables:plural}',
     required: ['vegetables', 'grain'],
     recommended: ['dressing'],
     slots: {
-      vegetables: { foods: ROASTING_VEGETABLES, maxCount: 2, portions: 2, cut: 'chunk' },
+      vegetables: { foods: ROASTING_VEGETABLES, minCount: 2, maxCount: 2, portions: 2, cut: 'chunk' },
       chickpeas: { portions: 0.7 },
       dressing: { foods: ['tahini', 'hummus', 'pesto'] },
       oliveOil: { portions: 2 },
@@ -286,7 +288,7 @@ export const BOWL_DISHES: readonly Dish[] = [
     name: 'warm breakfast beans',
     family: 'bowl',
     mealTypes: BREAKFAST_OR_LUNCH,
-    title: 'Warm cumin {beans:plural} with {toppings:plural}',
+    title: 'Cumin-spiced {beans:plural} with {toppings:plural}',
     required: ['beans', 'toppings', 'cumin', 'garlic'],
     slots: {
       beans: { foods: ['chickpea', 'white bean', 'black bean', 'pinto bean'], portions: 1.3 },
@@ -332,14 +334,14 @@ export const BOWL_DISHES: readonly Dish[] = [
         appliances: ['stovetop'],
         steps: [
           'Warm the {oliveOil+garlic+warmSpice} in a large frying pan over medium heat. Add the {beans} with a splash of water and cook for 4 minutes.',
-          '{greens:fry}, until wilted. Season with {salt+pepper}[ and the {lemon}]. [Serve with the {bread}.]',
+          '{greens:fry}, until wilted. Season with {lemon+salt+pepper}. [Serve with the {bread}.]',
         ],
       },
       {
         appliances: ['microwave'],
         steps: [
           'Mix the {oliveOil+garlic+warmSpice} with a splash of water in a large microwave-safe bowl. {beans+greens:microwave}, until hot and wilted.',
-          'Stir well and season with {salt+pepper}[ and the {lemon}]. [Serve with the {bread}.]',
+          'Stir well and season with {lemon+salt+pepper}. [Serve with the {bread}.]',
         ],
       },
     ],
@@ -366,6 +368,65 @@ export const BOWL_DISHES: readonly Dish[] = [
         steps: [
           'Toss the {vegetables+chickpeas+parsley} with the {oliveOil+lemon} and a pinch of {salt}.',
           'Spread the {hummus} on a plate and pile the salad on top[ with the {feta+olives}]. Scoop up with the {flatbread}.',
+        ],
+      },
+    ],
+  },
+
+  {
+    name: 'chickpea bowl',
+    family: 'bowl',
+    mealTypes: LUNCH_OR_DINNER,
+    title: 'Spiced chickpea and {grain} bowl[ with {salad:plural}]',
+    required: ['chickpeas', 'grain', 'warmSpice', 'onion'],
+    recommended: ['lemon'],
+    slots: {
+      onion: { portions: 1.5, cut: 'slice' },
+      salad: { foods: ['cucumber', 'tomato', 'avocado', 'carrot', 'bell pepper', 'spinach'], cut: 'salad' },
+      oliveOil: { portions: 2 },
+    },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          '{grain:cook}',
+          'Heat the {oliveOil} in a large frying pan over medium-high heat and fry the {onion} for 6 minutes, until golden. Add the {chickpeas+garlic+warmSpice} and fry for 4 minutes. Season with {salt+pepper}.',
+          'Spoon over the {grain} and finish with the {salad+yogurtTopping+lemon}.',
+        ],
+      },
+      {
+        appliances: ['microwave'],
+        steps: [
+          '{grain:cook}',
+          'Mix the {onion+garlic+warmSpice+oliveOil+chickpeas} in another microwave-safe bowl. Cover and microwave on high for {4:scaled-time}, until the onion is soft. Season with {salt+pepper}.',
+          'Spoon over the {grain} and finish with the {salad+yogurtTopping+lemon}.',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'cheesy rice',
+    family: 'bowl',
+    mealTypes: LUNCH_OR_DINNER,
+    title: 'Cheesy {vegetables+ham} rice',
+    required: ['rice', 'cheese', 'vegetables'],
+    slots: {
+      cheese: { portions: 1.6 },
+      milk: { portions: 0.4 },
+      vegetables: {
+        foods: ['broccoli', 'pea', 'spinach', 'corn', 'cauliflower', 'zucchini', 'mushroom', 'bell pepper'],
+        maxCount: 2,
+        portions: 1.3,
+        cut: 'dice',
+      },
+    },
+    methods: [
+      {
+        appliances: ['microwave'],
+        steps: [
+          '{rice:cook}',
+          'Put the {fat+garlic} in a large microwave-safe bowl. {vegetables:microwave}, until tender.',
+          'Stir in the {rice+cheese+ham+milk} and microwave for {1:scaled-time}, until melted. Season with {salt+pepper}.',
         ],
       },
     ],

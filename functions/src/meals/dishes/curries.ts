@@ -43,6 +43,16 @@ const DAL_METHODS: readonly Method[] = [
       'Stir well, season with {salt} and serve[ with the {flatbread}].',
     ],
   },
+  {
+    appliances: ['microwave'],
+    maxServings: 4,
+    steps: [
+      SOFTEN_ONION_IN_MICROWAVE,
+      'Stir in the {garlic+ginger+chili+currySpice+turmeric}, then the {lentils+water}. Microwave uncovered for {4:scaled-time}, until boiling.',
+      'Cover loosely and microwave at half power for {lentils:simmer-time}, until soft, topping up with water if it gets dry. [Stir in the {sauceTomato+greens} and microwave on high for {2:scaled-time}.]',
+      'Season with {salt} and serve[ with the {flatbread}].',
+    ],
+  },
 ];
 
 export const CURRY_DISHES: readonly Dish[] = [
@@ -50,11 +60,16 @@ export const CURRY_DISHES: readonly Dish[] = [
     name: 'vegetable curry',
     family: 'curry',
     mealTypes: LUNCH_OR_DINNER,
-    title: '{vegetables} curry[ with {rice}]',
+    title: '{vegetables+extra} curry[ with {rice}]',
     required: ['vegetables', 'sauceTomato', 'onion', 'currySpice'],
     recommended: ['turmeric'],
     slots: {
-      vegetables: { foods: CURRY_VEGETABLES, maxCount: 2, portions: 2, cut: 'chunk' },
+      vegetables: { foods: CURRY_VEGETABLES, maxCount: 2, portions: 1.5, cut: 'chunk' },
+      extra: {
+        foods: ['pea', 'green bean', 'spinach', 'carrot', 'bell pepper'],
+        portions: 0.5,
+        cut: 'chunk',
+      },
       water: { portions: 0.8 },
     },
     methods: [
@@ -64,7 +79,7 @@ export const CURRY_DISHES: readonly Dish[] = [
           START_RICE,
           SOFTEN_ONION_IN_POT,
           `${FRY_SPICES} Add the {sauceTomato+water} and bring to a simmer.`,
-          '{vegetables:simmer}, covered, until tender.',
+          '{vegetables+extra:simmer}, covered, until tender.',
           SERVE_CURRY,
         ],
       },
@@ -73,7 +88,7 @@ export const CURRY_DISHES: readonly Dish[] = [
         steps: [
           START_RICE,
           SOFTEN_ONION_IN_MICROWAVE,
-          'Stir in the {garlic+ginger+chili+currySpice+turmeric} with a splash of water. {vegetables:microwave}.',
+          'Stir in the {garlic+ginger+chili+currySpice+turmeric} with a splash of water. {vegetables+extra:microwave}.',
           'Add the {sauceTomato} and microwave for {4:scaled-time}, until thick and tender.',
           SERVE_CURRY,
         ],
@@ -130,7 +145,7 @@ export const CURRY_DISHES: readonly Dish[] = [
     slots: {
       chicken: { foods: CHICKEN_CUTS, cut: 'chunk' },
       water: { portions: 0.5 },
-      currySpice: { portions: 1.5 },
+      currySpice: { portions: 2 },
     },
     methods: [
       {
@@ -300,7 +315,7 @@ export const CURRY_DISHES: readonly Dish[] = [
       vegetable: { foods: ['pea', 'potato', 'spinach', 'green bean'], portions: 0.6, cut: 'chunk' },
       sauceTomato: { portions: 0.7 },
       water: { portions: 0.6 },
-      currySpice: { portions: 1.5 },
+      currySpice: { portions: 2 },
     },
     methods: [
       {

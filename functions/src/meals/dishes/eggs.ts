@@ -86,7 +86,8 @@ export const EGG_DISHES: readonly Dish[] = [
           'leek',
           'cabbage',
           'bitter melon',
-          'green onion',
+          'broccoli',
+          'corn',
           'onion',
         ],
         maxCount: 2,
@@ -196,7 +197,7 @@ export const EGG_DISHES: readonly Dish[] = [
     mealTypes: ANY_MEAL,
     title: 'Spanish potato omelet',
     required: ['potato', 'egg', 'onion'],
-    slots: { potato: { cut: 'slice', portions: 0.75 }, onion: { cut: 'slice' }, oliveOil: { portions: 3 } },
+    slots: { potato: { cut: 'slice', portions: 1.1 }, onion: { cut: 'slice' }, oliveOil: { portions: 3 } },
     methods: [
       {
         appliances: ['stovetop'],
@@ -227,7 +228,7 @@ export const EGG_DISHES: readonly Dish[] = [
         steps: [
           'Heat the {oil} in a deep frying pan over medium heat. {onion+vegetables:fry}, until soft.',
           'Stir in the {garlic+cumin+paprika}, then the {sauceTomato}. Season with {salt+pepper} and simmer for 8 minutes, until thick.',
-          'Make hollows in the sauce and crack in the {egg}. Cover and cook for 6 minutes, until the whites are set and the yolks have thickened.',
+          'Make hollows in the sauce and crack in the {egg}. Cover and cook for 6 minutes, until no runny white is left.',
           '[Scatter over the {feta+parsley}.] Serve from the pan[ with the {bread}].',
         ],
       },
@@ -238,7 +239,7 @@ export const EGG_DISHES: readonly Dish[] = [
         steps: [
           SOFTEN_ONION_IN_MICROWAVE,
           'Stir in the {sauceTomato+vegetables+garlic+cumin+paprika} and season with {salt+pepper}. Cover loosely and microwave for {5:scaled-time}, stirring once, until soft and thick.',
-          'Make hollows in the sauce, crack in the {egg} and pierce each yolk so that it cannot burst. Cover and microwave for {2:scaled-time}, until the whites are set.',
+          'Make hollows in the sauce, crack in the {egg} and pierce each yolk so that it cannot burst. Cover and microwave for {2:scaled-time}, until no runny white is left.',
           'Let stand for 1 minute[, scatter over the {feta+parsley}] and serve[ with the {bread}].',
         ],
       },
@@ -250,7 +251,7 @@ export const EGG_DISHES: readonly Dish[] = [
     mealTypes: BREAKFAST_OR_LUNCH,
     title: 'Masala scrambled eggs',
     required: ['egg', 'onion', 'tomato', 'currySpice'],
-    slots: { tomato: { portions: 0.5 }, currySpice: { portions: 0.4 } },
+    slots: { tomato: { portions: 0.5 }, currySpice: { portions: 0.7 } },
     methods: [
       {
         appliances: ['stovetop'],
@@ -302,10 +303,10 @@ export const EGG_DISHES: readonly Dish[] = [
         appliances: ['stovetop'],
         steps: [
           'Heat half the {oil} in a large frying pan over medium heat. Fry the {meat} for {meat:sear-time} on each side, until {meat:doneness}, and keep warm.',
-          '[{vegetables:fry}, then move to the plates.]',
+          '[{vegetables:fry}. Move to the plates.]',
           '[{toast:cook}]',
           {
-            text: 'Add the remaining {oil} to the pan, crack in the {egg} and fry for 3 minutes, until the whites are set.',
+            text: 'Add the remaining {oil} to the pan, crack in the {egg} and fry for 3 minutes, until no runny white is left.',
             servingsPerBatch: 3,
           },
           'Season with {pepper} and serve everything together[ with the toasted {toast}].',
@@ -358,7 +359,7 @@ export const EGG_DISHES: readonly Dish[] = [
         appliances: ['stovetop'],
         steps: [
           'Warm the {oil+garlic} in a large frying pan over medium heat. {greens:fry}, until wilted. Season with {salt+pepper}.',
-          'Make hollows and crack in the {egg}. Cover and cook for 4 minutes, until the whites are set. [Finish with the {feta+chiliFlakes}.]',
+          'Make hollows and crack in the {egg}. Cover and cook for 4 minutes, until no runny white is left. [Finish with the {feta+chiliFlakes}.]',
         ],
       },
     ],
@@ -435,10 +436,10 @@ export const EGG_DISHES: readonly Dish[] = [
           'Heat half the {oil} in a saucepan over medium heat and cook the {onion} for 4 minutes. Add the {sauceTomato+beans+garlic+heat+cumin}, season with {salt} and simmer for 8 minutes, until thick.',
           {
             text: 'Meanwhile, warm the {tortilla} in a dry frying pan for 20 seconds on each side.',
-            servingsPerBatch: 1,
+            unstatedMinutes: 3,
           },
           {
-            text: 'Heat the remaining {oil} in the frying pan and fry the {egg} for 3 minutes, until the whites are set.',
+            text: 'Heat the remaining {oil} in the frying pan and fry the {egg} for 3 minutes, until no runny white is left.',
             servingsPerBatch: 3,
           },
           'Lay the eggs on the {tortilla} and spoon over the sauce. [Top with the {avocado+feta+cilantro}.]',
@@ -470,6 +471,47 @@ export const EGG_DISHES: readonly Dish[] = [
         steps: [
           'Put the {oil+garlic} in a microwave-safe bowl. {vegetables:microwave}, until tender.',
           'Stir in the {tofu+cumin+turmeric} and microwave uncovered for {2:scaled-time}, until hot. Drain and season well with {salt+pepper}.',
+        ],
+      },
+    ],
+  },
+
+  {
+    name: 'fried eggs on toast',
+    family: 'toast',
+    mealTypes: BREAKFAST,
+    title: 'Fried eggs on toast[ with {topping:plural}]',
+    required: ['egg', 'toast'],
+    slots: { topping: { foods: ['avocado', 'tomato', 'ham'], portions: 0.8, cut: 'slice' } },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          {
+            text: 'Heat the {fat} in a frying pan over medium heat. Crack in the {egg} and fry for 3 minutes, spooning the fat over, until no runny white is left.',
+            servingsPerBatch: 3,
+          },
+          'Meanwhile, {toast:cook}',
+          '[Lay the {topping} on the toast.] Slide the eggs onto the toast and season with {salt+pepper}.',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'crustless quiche',
+    family: 'eggs',
+    mealTypes: LUNCH_OR_DINNER,
+    title: 'Crustless {vegetables+cheese} quiche',
+    required: ['egg', 'vegetables', 'cheese', 'milk'],
+    slots: { vegetables: { foods: EGG_VEGETABLES, maxCount: 2, cut: 'dice' }, milk: { portions: 0.4 } },
+    methods: [
+      {
+        appliances: ['microwave'],
+        maxServings: 4,
+        steps: [
+          'Grease a shallow microwave-safe dish with the {fat}. {vegetables:microwave}, until tender. Pour off any liquid.',
+          'Beat the {egg+milk} with a pinch of {salt+pepper}, and stir into the dish with the {cheese+ham}.',
+          'Microwave at half power for {5:scaled-time}, stirring the edges into the middle halfway, until set. Let stand for 2 minutes and serve[ with the {bread}].',
         ],
       },
     ],

@@ -87,7 +87,10 @@ export const GRILL_DISHES: readonly Dish[] = [
     mealTypes: LUNCH_OR_DINNER,
     title: 'Grilled {vegetables:plural} with garlic toast',
     required: ['vegetables', 'bread', 'garlic'],
-    slots: { vegetables: { ...GRILL_VEGETABLES, maxCount: 3, portions: 2.3 }, oliveOil: { portions: 3 } },
+    slots: {
+      vegetables: { ...GRILL_VEGETABLES, minCount: 2, maxCount: 3, portions: 2.3 },
+      oliveOil: { portions: 3 },
+    },
     methods: [
       {
         appliances: ['grill'],
@@ -107,9 +110,10 @@ export const GRILL_DISHES: readonly Dish[] = [
     title: '{meat} kofta with {side:plural}',
     required: ['meat', 'side', 'onion', 'warmSpice'],
     slots: {
+      warmSpice: { foods: ['cumin', 'paprika', 'ras el hanout', 'garam masala'] },
       meat: { foods: ['ground lamb', ...GROUND_MEATS] },
       onion: { portions: 0.6 },
-      side: { foods: ['pita', 'couscous', 'rice', 'flatbread', 'tortilla'], usesProcedure: true },
+      side: { foods: ['pita', 'couscous', 'rice', 'flatbread'], usesProcedure: true },
       salad: { foods: ['tomato', 'cucumber', 'lettuce'], maxCount: 2, cut: 'salad' },
     },
     methods: [

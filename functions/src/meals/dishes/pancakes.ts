@@ -153,7 +153,7 @@ export const PANCAKE_DISHES: readonly Dish[] = [
     slots: {
       flour: { foods: ['chickpea flour'], portions: 1.2 },
       vegetables: {
-        foods: ['tomato', 'spinach', 'onion', 'bell pepper', 'green onion'],
+        foods: ['tomato', 'spinach', 'onion', 'bell pepper'],
         maxCount: 2,
         portions: 0.6,
         cut: 'dice',

@@ -32,8 +32,8 @@ export const PASTA_DISHES: readonly Dish[] = [
     family: 'pasta',
     mealTypes: LUNCH_OR_DINNER,
     title: '{pasta} with [{vegetable} and ]tomato sauce',
-    required: ['sauceTomato', 'pasta', 'garlic'],
-    recommended: ['parmesan'],
+    required: ['sauceTomato', 'pasta'],
+    recommended: ['garlic', 'parmesan'],
     slots: {
       ...TOMATO_SAUCE_SLOTS,
       vegetable: { foods: ['eggplant', 'zucchini', 'bell pepper', 'mushroom', 'spinach'], cut: 'dice' },
@@ -139,6 +139,15 @@ export const PASTA_DISHES: readonly Dish[] = [
           TOSS_IN_SAUCE,
         ],
       },
+      {
+        appliances: ['microwave'],
+        steps: [
+          'Break up the {meat} in a large microwave-safe bowl with the {oil+onion+carrot}. Cover and microwave on high for {4:scaled-time}, stirring twice, until {meat:doneness}.',
+          'Stir in the {garlic+oregano+tomatoPaste+sauceTomato} and microwave uncovered for {5:scaled-time}, until thick. Keep covered.',
+          '{pasta:cook}',
+          TOSS_IN_SAUCE,
+        ],
+      },
     ],
   },
   {
@@ -170,7 +179,7 @@ export const PASTA_DISHES: readonly Dish[] = [
     name: 'meatballs',
     family: 'pasta',
     mealTypes: DINNER,
-    title: '{meat} meatballs with {pasta}',
+    title: '{pasta} and meatballs',
     required: ['meat', 'pasta', 'sauceTomato', 'crumbs', 'egg', 'garlic'],
     recommended: ['parmesan'],
     slots: {
@@ -270,7 +279,7 @@ export const PASTA_DISHES: readonly Dish[] = [
         appliances: [],
         steps: [
           '{pasta:cook}',
-          'Toss the hot {pasta} with the {pesto} and a splash of the cooking water. [Fold in the {extras}.] Finish with the {parmesan+pepper}.',
+          'Toss the hot {pasta} with the {pesto} and a splash of the cooking water. [Fold in the {extras}.] Finish with {parmesan+pepper}.',
         ],
       },
     ],
@@ -504,7 +513,43 @@ export const PASTA_DISHES: readonly Dish[] = [
         appliances: ['stovetop'],
         steps: [
           'Bring a large pot of salted water to a boil. {filledPasta+vegetable:simmer}, or as the package directs, until tender and hot inside.',
-          'Drain, toss with the {butter} and finish with the {pepper+parmesan}.',
+          'Drain, toss with the {butter} and finish with {pepper+parmesan}.',
+        ],
+      },
+    ],
+  },
+
+  {
+    name: 'macaroni and cheese',
+    family: 'pasta',
+    mealTypes: LUNCH_OR_DINNER,
+    title: 'Cheesy {pasta} with {extras:plural}',
+    required: ['pasta', 'cheese', 'extras'],
+    slots: {
+      cheese: { portions: 1.6 },
+      extras: {
+        foods: ['ham', 'broccoli', 'pea', 'spinach', 'mushroom', 'zucchini', 'tomato', 'cauliflower', 'leek'],
+        maxCount: 2,
+        portions: 1.3,
+        cut: 'dice',
+      },
+      fat: { portions: 1.5 },
+    },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          '{pasta:cook}',
+          'Heat the {fat} in a large frying pan over medium heat. {extras:fry}. [Stir in the {garlic} for 1 minute.]',
+          'Off the heat, toss in the hot {pasta} and a good splash of the cooking water. Stir in the {cheese} a handful at a time, and season with {salt+pepper}.',
+        ],
+      },
+      {
+        appliances: ['microwave'],
+        steps: [
+          'Put the {fat+garlic} in a microwave-safe bowl. {extras:microwave}, and keep covered.',
+          '{pasta:cook}',
+          'Toss the hot {pasta} with the {extras} and a good splash of the cooking water. Stir in the {cheese} a handful at a time, and season with {salt+pepper}.',
         ],
       },
     ],

@@ -81,7 +81,7 @@ export const PORRIDGE_DISHES: readonly Dish[] = [
           'Put the {oats+stockOrWater} in a saucepan with a pinch of {salt}. Bring to a simmer and cook for 5 minutes, stirring now and then, until creamy.',
           'Meanwhile, heat the {oil} in a frying pan over medium heat. {vegetables:fry}, then stir into the oats[ with the {cheese}].',
           {
-            text: 'Fry the {egg} in the same pan for 3 minutes, until the white is set.',
+            text: 'Fry the {egg} in the same pan for 3 minutes, until no runny white is left.',
             servingsPerBatch: 6,
           },
           'Serve the oatmeal topped with the {egg} and plenty of {pepper}.',
@@ -119,7 +119,7 @@ export const PORRIDGE_DISHES: readonly Dish[] = [
         cut: 'dice',
       },
       water: { portions: 2.5 },
-      currySpice: { portions: 0.5 },
+      currySpice: { portions: 0.8 },
     },
     methods: [
       {
@@ -127,7 +127,7 @@ export const PORRIDGE_DISHES: readonly Dish[] = [
         steps: [
           'Heat the {oil} in a saucepan over medium heat. {onion+vegetables:fry}, until nearly tender.',
           'Stir in the {oats+ginger+chili+currySpice+turmeric}, then the {water}. Bring to a simmer and cook for 4 minutes, until thick.',
-          'Season with {salt}[ and finish with the {lemon+cilantro}].',
+          'Season with {salt}[, add the {lemon+cilantro}] and serve hot.',
         ],
       },
       {
@@ -135,7 +135,7 @@ export const PORRIDGE_DISHES: readonly Dish[] = [
         steps: [
           'Mix the {oil+ginger+chili+currySpice+turmeric} in a deep microwave-safe bowl. {onion+vegetables:microwave}, until nearly tender.',
           'Stir in the {oats+water} and microwave uncovered for {3:scaled-time}, stirring halfway, until thick.',
-          'Season with {salt}[ and finish with the {lemon+cilantro}].',
+          'Season with {salt}[, add the {lemon+cilantro}] and serve hot.',
         ],
       },
     ],
@@ -343,7 +343,7 @@ export const PORRIDGE_DISHES: readonly Dish[] = [
     title: '{cereal} with {fruit+nuts:plural}',
     required: ['cereal', 'milk', 'fruit'],
     slots: {
-      cereal: { foods: ['granola', 'muesli'], portions: 2 },
+      cereal: { foods: ['granola', 'muesli', 'cereal'], portions: 2 },
       milk: { portions: 1.5 },
       fruit: { foods: PORRIDGE_FRUITS, maxCount: 2, cut: 'dice' },
     },
@@ -375,7 +375,7 @@ export const PORRIDGE_DISHES: readonly Dish[] = [
         appliances: [],
         steps: [
           'Gently toss the {fruit} in a large bowl[ with the {lime+syrup}].',
-          '[Scatter over the {mint+nuts+seeds}.] Serve at once[ with the {yogurt}].',
+          'Spoon out with the juices[, scatter over the {mint+nuts}] and serve[ with the {yogurt}].',
         ],
       },
     ],
@@ -400,6 +400,79 @@ export const PORRIDGE_DISHES: readonly Dish[] = [
           'Put the {fruit+water+cinnamon} in a saucepan. Cover and cook over medium heat for {fruit:simmer-time}, until soft and juicy.',
           'Meanwhile, heat the {fat} in a frying pan over medium heat. Stir the {oats+nuts} in it with a pinch of {salt} for 4 minutes, until golden, then stir in the {sweetener}.',
           'Scatter the oats over the warm fruit[ and serve with the {yogurt}].',
+        ],
+      },
+    ],
+  },
+
+  {
+    name: 'savory oatmeal',
+    family: 'porridge',
+    mealTypes: BREAKFAST,
+    title: 'Savory oatmeal with {vegetables+anyCheese:plural}',
+    required: ['oats', 'vegetables', 'garlic'],
+    slots: {
+      vegetables: {
+        foods: ['mushroom', 'spinach', 'tomato', 'kale', 'zucchini', 'bell pepper', 'pea', 'leek'],
+        maxCount: 2,
+        cut: 'dice',
+      },
+      stockOrWater: { portions: 2.3 },
+      oliveOil: { portions: 1.5 },
+    },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          'Heat the {oliveOil} in a frying pan over medium-high heat. {vegetables:fry}, until tender. Stir in the {garlic} for 1 minute.',
+          'Meanwhile, bring the {oats+stockOrWater} to a simmer in a saucepan and cook for 4 minutes, stirring, until creamy.',
+          'Season both well with {salt+pepper}, and top the oatmeal with the {vegetables+anyCheese}.',
+        ],
+      },
+      {
+        appliances: ['microwave'],
+        steps: [
+          'Put the {oliveOil+garlic} in a deep microwave-safe bowl. {vegetables:microwave}.',
+          'Stir in the {oats+stockOrWater} and microwave uncovered for {3:scaled-time}, stirring halfway, until creamy.',
+          '[Stir in the {anyCheese}.] Season well with {salt+pepper} and serve hot.',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'baked fruit',
+    family: 'dessert',
+    mealTypes: BREAKFAST,
+    title: 'Warm {fruit:plural} with {topping}',
+    required: ['fruit', 'topping'],
+    recommended: ['cinnamon'],
+    slots: {
+      fruit: { foods: ['apple', 'pear', 'peach', 'plum'], portions: 2, cut: 'slice' },
+      topping: {
+        foods: [
+          'yogurt',
+          'cottage cheese',
+          'ricotta',
+          'soy yogurt',
+          'granola',
+          'peanut butter',
+          'almond butter',
+        ],
+      },
+    },
+    methods: [
+      {
+        appliances: ['microwave'],
+        steps: [
+          'Toss the {fruit+cinnamon} with a splash of water in a microwave-safe bowl. Cover and microwave on high for {3:scaled-time}, until soft.',
+          'Top with the {topping+nuts+syrup}.',
+        ],
+      },
+      {
+        appliances: ['stovetop'],
+        steps: [
+          'Toss the {fruit+cinnamon} with a splash of water in a saucepan. Cover and cook over medium heat for {fruit:simmer-time}, until soft.',
+          'Serve topped with the {topping+nuts+syrup}.',
         ],
       },
     ],

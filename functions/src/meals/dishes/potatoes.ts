@@ -1,5 +1,5 @@
 import type { Dish } from '../dish';
-import { STEAMING_VEGETABLES } from '../foods/food-lists';
+import { CHICKEN_CUTS, GROUND_MEATS, STEAMING_VEGETABLES } from '../foods/food-lists';
 import { ANY_MEAL, BREAKFAST, BREAKFAST_OR_LUNCH, DINNER, LUNCH_OR_DINNER } from './shared-steps';
 
 const HASH_SLOTS = {
@@ -13,7 +13,7 @@ const HASH_SLOTS = {
 } as const;
 const BAKING_POTATO = {
   foods: ['potato', 'sweet potato'],
-  portions: 1.4,
+  portions: 2.1,
   cut: 'whole',
   usesProcedure: true,
 } as const;
@@ -25,7 +25,7 @@ export const POTATO_DISHES: readonly Dish[] = [
     family: 'potato',
     mealTypes: ANY_MEAL,
     title: '{potato+meat+vegetables} hash with eggs',
-    required: ['potato', 'egg', 'onion'],
+    required: ['potato', 'egg'],
     slots: {
       ...HASH_SLOTS,
       meat: { foods: ['chorizo', 'bacon', 'smoked sausage', 'ham'], portions: 0.7, cut: 'dice' },
@@ -36,7 +36,7 @@ export const POTATO_DISHES: readonly Dish[] = [
         appliances: ['stovetop'],
         steps: [
           'Heat the {oil} in a large frying pan over medium-high heat. {potato+onion+meat+vegetables:fry}, turning now and then, until browned and tender.',
-          'Season with the {paprika+salt+pepper}. Make hollows, crack in the {egg}, cover and cook over medium-low heat for 5 minutes, until the whites are set.',
+          'Season with {paprika+salt+pepper}. Make hollows, crack in the {egg}, cover and cook over medium-low heat for 5 minutes, until no runny white is left.',
         ],
       },
     ],
@@ -46,14 +46,14 @@ export const POTATO_DISHES: readonly Dish[] = [
     family: 'potato',
     mealTypes: BREAKFAST,
     title: '{potato+vegetables} breakfast hash',
-    required: ['potato', 'vegetables', 'onion'],
+    required: ['potato', 'vegetables'],
     slots: { ...HASH_SLOTS, beans: { foods: ['black bean', 'chickpea'], portions: 0.5 } },
     methods: [
       {
         appliances: ['stovetop'],
         steps: [
           'Heat the {oil} in a large frying pan over medium-high heat. {potato+onion+vegetables+beans:fry}, turning now and then, until browned and tender.',
-          'Season with the {warmSpice+salt+pepper}. [Top with the {avocado+cilantro}.]',
+          'Season with {warmSpice+salt+pepper}. [Top with the {avocado+cilantro}.]',
         ],
       },
     ],
@@ -136,7 +136,7 @@ export const POTATO_DISHES: readonly Dish[] = [
         appliances: [],
         steps: [
           '{potato:cook}',
-          'Split the {potato} open and fluff the flesh with the {butter+salt+pepper}.',
+          'Split the {potato} open and fluff the flesh with {butter+salt+pepper}.',
           'Fill with the {cheese+filling} while piping hot. [Top with the {sourCream}.]',
         ],
       },
@@ -149,7 +149,7 @@ export const POTATO_DISHES: readonly Dish[] = [
     title: 'Baked {potato} with tuna salad',
     required: ['tuna', 'potato', 'creamyDressing'],
     slots: {
-      potato: BAKING_POTATO,
+      potato: { ...BAKING_POTATO, foods: ['potato'] },
       crunch: { foods: ['canned corn', 'celery', 'cucumber', 'bell pepper'], portions: 0.5, cut: 'dice' },
     },
     methods: [
@@ -178,7 +178,7 @@ export const POTATO_DISHES: readonly Dish[] = [
         appliances: ['stovetop'],
         steps: [
           '{potato:cook}',
-          'Warm the {oil+garlic+warmSpice} in a frying pan over medium heat. {beans+greens:fry}, with a splash of water, until hot. Season with {salt}.',
+          'Warm the {oil+garlic+warmSpice} in a frying pan over medium heat. Add a splash of water. {beans+greens:fry}, until hot. Season with {salt}.',
           'Split the {potato} open and pile in the filling. [Top with the {avocado+feta+yogurtTopping+lime}.]',
         ],
       },
@@ -196,9 +196,9 @@ export const POTATO_DISHES: readonly Dish[] = [
     name: 'patatas bravas',
     family: 'potato',
     mealTypes: LUNCH_OR_DINNER,
-    title: 'Crispy potatoes with smoky tomato sauce',
+    title: 'Crispy paprika potatoes with tomato sauce',
     required: ['potato', 'sauceTomato', 'paprika', 'garlic'],
-    slots: { potato: { portions: 1.4 }, oil: { portions: 2 } },
+    slots: { potato: { portions: 2.1 }, oil: { portions: 2 } },
     methods: [
       {
         appliances: ['air fryer', 'stovetop'],
@@ -231,7 +231,7 @@ export const POTATO_DISHES: readonly Dish[] = [
     required: ['sausage', 'potato', 'onion', 'milk'],
     slots: {
       sausage: { foods: ['sausage', 'vegetarian sausage'], cut: 'whole' },
-      potato: { portions: 1.25 },
+      potato: { portions: 1.9 },
       onion: { portions: 2, cut: 'slice' },
       milk: { portions: 0.4 },
     },
@@ -253,7 +253,7 @@ export const POTATO_DISHES: readonly Dish[] = [
     title: 'Potato and {vegetable} mash with fried eggs',
     required: ['potato', 'vegetable', 'egg'],
     slots: {
-      potato: { portions: 1.2 },
+      potato: { portions: 1.8 },
       vegetable: { foods: ['kale', 'leek', ...STEAMING_VEGETABLES], cut: 'chunk' },
       fat: { portions: 3 },
     },
@@ -263,10 +263,89 @@ export const POTATO_DISHES: readonly Dish[] = [
         steps: [
           'Bring a saucepan of salted water to a boil. {potato+vegetable:simmer}, until soft.',
           {
-            text: 'Meanwhile, heat a third of the {fat} in a frying pan over medium heat and fry the {egg} for 3 minutes, until the whites are set.',
+            text: 'Meanwhile, heat a third of the {fat} in a frying pan over medium heat and fry the {egg} for 3 minutes, until no runny white is left.',
             servingsPerBatch: 3,
           },
           'Drain the vegetables and mash roughly with the remaining {fat}[ and the {greenOnion}]. Season with {salt+pepper} and top with the {egg}.',
+        ],
+      },
+    ],
+  },
+
+  {
+    name: 'meat and potato skillet',
+    family: 'potato',
+    mealTypes: LUNCH_OR_DINNER,
+    title: '{meat} and {potato} skillet',
+    required: ['meat', 'potato'],
+    recommended: ['paprika'],
+    slots: {
+      ...HASH_SLOTS,
+      meat: {
+        foods: [
+          ...CHICKEN_CUTS,
+          ...GROUND_MEATS,
+          'sausage',
+          'smoked sausage',
+          'steak',
+          'pork tenderloin',
+          'pork',
+        ],
+        cut: 'chunk',
+      },
+    },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          'Heat half the {oil} in a large frying pan over medium-high heat. {meat:fry}, until {meat:doneness}. Tip onto a plate.',
+          'Heat the remaining {oil}. {potato+onion+vegetables:fry}, until golden and tender.',
+          'Return the meat with the {garlic+thyme+paprika}, toss for 1 minute and season with {salt+pepper}. [Scatter over the {parsley}.]',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'hash',
+    family: 'potato',
+    mealTypes: ANY_MEAL,
+    title: '{potato} and egg bowl[ with {vegetables:plural}]',
+    required: ['potato', 'egg'],
+    slots: { potato: HASH_SLOTS.potato, vegetables: HASH_SLOTS.vegetables },
+    methods: [
+      {
+        appliances: ['microwave'],
+        steps: [
+          'Put the {fat} and a splash of water in a microwave-safe bowl. {potato+onion+vegetables:microwave}, until tender.',
+          'Beat the {egg} with some {salt+pepper} and stir in[ with the {ham+cheese}]. Microwave for {1.5:scaled-time}, stirring once, until set with no liquid egg left.',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'spiced potatoes',
+    family: 'potato',
+    mealTypes: BREAKFAST,
+    title: 'Cumin-spiced breakfast {potato:plural}',
+    required: ['potato', 'onion', 'cumin'],
+    recommended: ['turmeric'],
+    slots: {
+      potato: { foods: ['potato', 'sweet potato'], portions: 1.8, cut: 'dice' },
+      oil: { portions: 2 },
+    },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          'Heat the {oil} in a large frying pan over medium heat. {potato+onion:fry}, until tender.',
+          'Stir in the {ginger+chili+cumin+turmeric} for 1 minute. Season with {salt}[, add the {lemon+cilantro}] and serve[ with the {flatbread}].',
+        ],
+      },
+      {
+        appliances: ['microwave'],
+        steps: [
+          'Mix the {oil+ginger+chili+cumin+turmeric} with a splash of water in a microwave-safe bowl. {potato+onion:microwave}, until tender.',
+          'Stir, crushing a few pieces. Season with {salt}[, add the {lemon+cilantro}] and serve[ with the {flatbread}].',
         ],
       },
     ],

@@ -38,20 +38,21 @@ const FRIED_RICE_SLOTS = {
 } as const;
 const FRIED_RICE_STEPS = [
   'Heat the {oil} in a wok or frying pan over high heat. [{protein:stir-fry}, until {protein:doneness}, and lift out.] {vegetables+onion:stir-fry}. [Push aside, crack in the {egg} and scramble for 1 minute, until set.]',
-  'Add the {garlic+ginger+rice+protein} and toss for 3 minutes, until steaming hot. Season with the {salt+soySauce}. [Finish with the {sesameOil+greenOnion}.]',
+  'Add the {garlic+ginger+rice+protein} and toss for 3 minutes, until steaming hot. Season with {salt+soySauce}. [Finish with the {sesameOil+greenOnion}.]',
 ];
+const COOK_AND_DRY_RICE = '{rice:cook} Spread it on a tray to steam dry for 3 minutes.';
 const ABSORBED_LIQUID = { portions: 1.5 };
 const STEAM_RICE =
   'Bring to a boil, cover and cook over low heat for 13 minutes. Let stand off the heat for 4 minutes.';
 const MICROWAVE_RICE =
-  'Microwave uncovered for {3:scaled-time}, until boiling, then cover loosely and microwave at half power for 12 minutes. Let stand for 3 minutes.';
+  'Microwave uncovered for {3:scaled-time}, until boiling, then cover loosely and microwave at half power for 12 minutes, adding a splash of water if it dries out. Let stand for 3 minutes.';
 
 export const RICE_DISHES: readonly Dish[] = [
   {
     name: 'fried rice',
     family: 'rice',
     mealTypes: ANY_MEAL,
-    title: '[{protein+egg} ]fried rice with {vegetables:plural}',
+    title: '{protein+egg+vegetables} fried rice',
     required: ['rice', 'vegetables'],
     recommended: ['soySauce'],
     slots: { ...FRIED_RICE_SLOTS, rice: { foods: ['cooked rice'], usesProcedure: false } },
@@ -61,14 +62,14 @@ export const RICE_DISHES: readonly Dish[] = [
     name: 'fried rice',
     family: 'rice',
     mealTypes: LUNCH_OR_DINNER,
-    title: '[{protein+egg} ]fried rice with {vegetables:plural}',
+    title: '{protein+egg+vegetables} fried rice',
     required: ['rice', 'vegetables'],
     recommended: ['soySauce'],
     slots: { ...FRIED_RICE_SLOTS, rice: { foods: ['rice', 'brown rice'] } },
     methods: [
       {
         appliances: ['stovetop'],
-        steps: ['{rice:cook} Spread it on a tray to steam dry for 3 minutes.', ...FRIED_RICE_STEPS],
+        steps: [COOK_AND_DRY_RICE, ...FRIED_RICE_STEPS],
       },
     ],
   },
@@ -97,7 +98,7 @@ export const RICE_DISHES: readonly Dish[] = [
         cut: 'dice',
       },
       stockOrWater: ABSORBED_LIQUID,
-      currySpice: { portions: 0.7 },
+      currySpice: { portions: 1.1 },
       driedFruit: { foods: ['raisin', 'date', 'dried apricot'], portions: 0.6, cut: 'dice' },
     },
     methods: [
@@ -133,8 +134,8 @@ export const RICE_DISHES: readonly Dish[] = [
     name: 'tomato rice',
     family: 'rice',
     mealTypes: LUNCH_OR_DINNER,
-    title: 'One-pot tomato rice with {vegetables:plural}',
-    required: ['whiteRice', 'sauceTomato', 'vegetables', 'onion'],
+    title: 'One-pot tomato rice[ with {vegetables:plural}]',
+    required: ['whiteRice', 'sauceTomato', 'onion'],
     recommended: ['paprika'],
     slots: {
       vegetables: {
@@ -148,6 +149,7 @@ export const RICE_DISHES: readonly Dish[] = [
           'green bean',
           'zucchini',
           'carrot',
+          'mushroom',
           'eggplant',
           'cabbage',
         ],
@@ -167,7 +169,7 @@ export const RICE_DISHES: readonly Dish[] = [
       },
       {
         appliances: ['microwave'],
-        title: 'Tomato rice with {vegetables:plural}',
+        title: 'Tomato rice[ with {vegetables:plural}]',
         maxServings: 4,
         steps: [
           SOFTEN_ONION_IN_MICROWAVE,
@@ -325,7 +327,7 @@ export const RICE_DISHES: readonly Dish[] = [
           '{rice:cook}',
           SOFTEN_ONION_IN_POT,
           'Stir in the {garlic+bellPepper+oregano+cumin}, then the {beans+stockOrWater}. Simmer for 10 minutes, crushing some beans to make a gravy.',
-          'Season with {salt+pepper} and serve over the {rice}[ with the {lime+cilantro}].',
+          'Season with {salt+pepper} and serve over the {rice}. [Finish with the {lime+cilantro}.]',
         ],
       },
     ],
@@ -337,6 +339,7 @@ export const RICE_DISHES: readonly Dish[] = [
     title: 'Greek-style {greens} rice with {lemon}',
     required: ['greens', 'whiteRice', 'onion', 'lemon'],
     slots: {
+      lemon: { foods: ['lemon', 'lemon juice'] },
       greens: { foods: ['spinach', 'leek', 'cabbage', 'swiss chard'], portions: 1.6 },
       oil: { foods: ['olive oil'], portions: 2.5 },
       stockOrWater: ABSORBED_LIQUID,
@@ -348,6 +351,71 @@ export const RICE_DISHES: readonly Dish[] = [
           SOFTEN_ONION_IN_POT,
           `Stir in the {greens+garlic} until wilted, then add the {whiteRice+stockOrWater}. ${STEAM_RICE}`,
           'Stir in the {lemon+dill} and season with {salt+pepper}. [Top with the {feta}.]',
+        ],
+      },
+    ],
+  },
+
+  {
+    name: 'garlic rice',
+    family: 'rice',
+    mealTypes: ANY_MEAL,
+    title: 'Garlic rice with fried eggs',
+    required: ['rice', 'egg', 'garlic'],
+    slots: { garlic: { portions: 3 }, oil: { portions: 2.5 }, tomato: { cut: 'slice' } },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          '{rice:cook}',
+          'Heat two-thirds of the {oil} in a wok or frying pan over medium-low heat and stir the {garlic} for 2 minutes, until golden. Add the {rice} and toss over high heat for 3 minutes. Season with {salt} and move to plates.',
+          {
+            text: 'Fry the {egg} in the remaining {oil} over medium heat for 3 minutes, until no runny white is left.',
+            servingsPerBatch: 3,
+          },
+          'Serve the eggs on the rice[ with the {tomato+greenOnion}].',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'fried rice',
+    family: 'rice',
+    mealTypes: LUNCH_OR_DINNER,
+    title: 'Microwave egg rice with {vegetables:plural}',
+    required: ['rice', 'egg', 'vegetables'],
+    recommended: ['soySauce'],
+    slots: { egg: { portions: 0.75 }, vegetables: { ...FRIED_RICE_SLOTS.vegetables, maxCount: 2 } },
+    methods: [
+      {
+        appliances: ['microwave'],
+        steps: [
+          '{rice:cook}',
+          'Put the {oil+garlic+ginger} in another microwave-safe bowl. {vegetables:microwave}.',
+          'Beat in the {egg} and microwave for {1:scaled-time}, until set. Break up with a fork.',
+          'Fold in the hot {rice+ham} and season with {salt+soySauce}.',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'fried rice',
+    family: 'rice',
+    mealTypes: LUNCH_OR_DINNER,
+    title: '{ham+egg} fried rice',
+    required: ['rice', 'egg', 'onion', 'soySauce'],
+    slots: {
+      egg: { portions: 0.75 },
+      oil: { portions: 2 },
+      onion: { foods: ['green onion', 'onion', 'shallot'] },
+    },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          COOK_AND_DRY_RICE,
+          'Heat the {oil} in a wok or frying pan over high heat. {onion+ham:stir-fry}. Push aside, crack in the {egg} and scramble for 1 minute, until set.',
+          'Add the {garlic+ginger+rice+soySauce} and toss for 3 minutes, until steaming hot. [Finish with the {sesameOil}.]',
         ],
       },
     ],

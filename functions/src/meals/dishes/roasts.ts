@@ -14,7 +14,7 @@ const BREAD_CUTLETS = {
   text: 'Beat the {egg} in a shallow dish. Season the {meat} with {salt+pepper}, dip in the egg and press into the {crumbs+parmesan}.',
   unstatedMinutes: 2,
 };
-const SERVE_CUTLETS = 'Serve with the {leaves}[, sprinkled with the {lemon}].';
+const SERVE_CUTLETS = 'Toss the {leaves} with the {oliveOil+acid} and serve alongside.';
 const SEASON_WINGS = 'Toss the {chicken} with the {oil+paprika} and season with {salt+pepper}.';
 const SERVE_WINGS = 'Toss in the {sauce} and serve[ with the {crudites}].';
 const SEASON_CHICKPEA_TRAY =
@@ -55,7 +55,7 @@ export const ROAST_DISHES: readonly Dish[] = [
         steps: [
           SEASON_TRAY,
           'On a large sheet pan, {vegetables+onion+meat:roast}.',
-          'The vegetables should be tender and the {meat} {meat:doneness}. Rest for 3 minutes before serving[ with the {lemon+parsley}].',
+          'The vegetables should be tender and the {meat} {meat:doneness}. Rest for 3 minutes before serving. [Sprinkle with the {lemon+parsley}.]',
         ],
       },
       {
@@ -66,7 +66,7 @@ export const ROAST_DISHES: readonly Dish[] = [
         steps: [
           SEASON_TRAY,
           '{vegetables+onion+meat:air-fry}, turning once.',
-          'The vegetables should be tender and the {meat} {meat:doneness}. Rest for 3 minutes before serving[ with the {lemon+parsley}].',
+          'The vegetables should be tender and the {meat} {meat:doneness}. Rest for 3 minutes before serving. [Sprinkle with the {lemon+parsley}.]',
         ],
       },
     ],
@@ -89,6 +89,7 @@ export const ROAST_DISHES: readonly Dish[] = [
     methods: [
       {
         appliances: ['oven'],
+        minServings: 3,
         celsius: 200,
         steps: [
           'Rub the {chicken} with half the {oil}[ and the {thyme}], and season well with {salt+pepper}. Roast in a large roasting pan for 35 minutes. The times are for birds of about 1.6 kg.',
@@ -271,8 +272,9 @@ export const ROAST_DISHES: readonly Dish[] = [
     name: 'steamed chicken',
     family: 'bowl',
     mealTypes: LUNCH_OR_DINNER,
-    title: 'Garlic-steamed {chicken} with {vegetables+rice:plural}',
-    required: ['chicken', 'vegetables', 'garlic'],
+    title: 'Steamed {chicken} with {vegetables+rice:plural}',
+    required: ['chicken', 'vegetables'],
+    recommended: ['garlic', 'soySauce'],
     slots: {
       chicken: { foods: CHICKEN_CUTS, cut: 'slice' },
       vegetables: {

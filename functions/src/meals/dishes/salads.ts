@@ -116,7 +116,7 @@ export const SALAD_DISHES: readonly Dish[] = [
     title: 'Niçoise-style tuna salad',
     required: ['tuna', 'potato', 'egg', 'greenBeans', 'acid'],
     slots: {
-      potato: { portions: 0.7 },
+      potato: { portions: 1 },
       egg: { portions: 0.5 },
       greenBeans: { foods: ['green bean', 'asparagus'], cut: 'chunk' },
       tomato: { cut: 'salad' },
@@ -310,7 +310,7 @@ export const SALAD_DISHES: readonly Dish[] = [
         steps: [
           '{noodles:cook}',
           'Whisk the {soySauce+riceAcid+oil+sesameOil+ginger+sweetener} in a large bowl.',
-          'Rinse the {noodles} under cold water and toss in the dressing with the {vegetables+greenOnion}. [Top with the {cilantro+sesameSeeds+peanuts}.]',
+          'Cool the {noodles} under cold water and toss in the dressing with the {vegetables+greenOnion}. [Top with the {cilantro+sesameSeeds+peanuts}.]',
         ],
       },
     ],
@@ -386,6 +386,48 @@ export const SALAD_DISHES: readonly Dish[] = [
         steps: [
           'Toss the {melon+cucumber+rawOnion} with the {oliveOil+lime} and some {pepper}.',
           'Scatter over the {feta+mint} and serve cold.',
+        ],
+      },
+    ],
+  },
+
+  {
+    name: 'egg salad bowl',
+    family: 'salad',
+    mealTypes: LUNCH_OR_DINNER,
+    title: 'Garden salad with boiled eggs',
+    required: ['boiledEgg', 'leaves', 'vegetables'],
+    recommended: ['acid'],
+    slots: { vegetables: CHOPPED_VEGETABLES, oliveOil: DRESSING_OIL },
+    methods: [
+      {
+        appliances: [],
+        steps: [
+          '{boiledEgg:cook}',
+          WHISK_DRESSING,
+          'Toss the {leaves+vegetables+avocado} in the dressing. Peel and quarter the {boiledEgg} and lay on top. [Serve with the {bread}.]',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'tuna pasta salad',
+    family: 'salad',
+    mealTypes: LUNCH_OR_DINNER,
+    title: 'Creamy {protein} pasta salad',
+    required: ['protein', 'pasta', 'creamyDressing', 'vegetables'],
+    slots: {
+      protein: { foods: ['canned tuna', 'tuna', 'cooked chicken', 'ham'], cut: 'dice' },
+      pasta: { foods: SHORT_PASTAS, portions: 0.85 },
+      vegetables: { ...CHOPPED_VEGETABLES, portions: 1.2 },
+      creamyDressing: { portions: 2 },
+    },
+    methods: [
+      {
+        appliances: [],
+        steps: [
+          '{pasta:cook}',
+          'Rinse the {pasta} under cold water and shake dry. Fold in the {protein+vegetables+creamyDressing+lemon} and season with {salt+pepper}.',
         ],
       },
     ],

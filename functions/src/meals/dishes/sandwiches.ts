@@ -3,10 +3,10 @@ import { DELI_MEATS, GROUND_MEATS } from '../foods/food-lists';
 import { BREAKFAST, BREAKFAST_OR_LUNCH, LUNCH, LUNCH_OR_DINNER } from './shared-steps';
 
 const SANDWICH_SALAD = {
-  foods: ['tomato', 'lettuce', 'cucumber', 'arugula', 'salad green', 'spinach'],
+  foods: ['tomato', 'lettuce', 'cucumber', 'arugula', 'salad green'],
   maxCount: 2,
-  portions: 0.6,
-  cut: 'salad',
+  portions: 0.7,
+  cut: 'slice',
 } as const;
 const BUILD_GRILLED_CHEESE =
   'Sandwich the {cheese+filling} between the slices of {bread} and coat the outsides with the {fat}.';
@@ -307,14 +307,14 @@ export const SANDWICH_DISHES: readonly Dish[] = [
     ],
   },
   {
-    name: 'sausage roll',
+    name: 'sausage buns',
     family: 'sandwich',
     mealTypes: LUNCH_OR_DINNER,
-    title: '{sausage:plural} in a bun with fried onions',
+    title: '{sausage:plural} in buns with fried onions',
     required: ['sausage', 'bun', 'onion'],
     slots: {
       sausage: { foods: ['sausage', 'hot dog'], cut: 'whole' },
-      bun: { foods: ['hot dog bun', 'bread roll', 'baguette'] },
+      bun: { foods: ['hot dog bun', 'bread roll', 'baguette'], portions: 2 },
       onion: { portions: 2, cut: 'slice' },
     },
     methods: [
@@ -389,6 +389,33 @@ export const SANDWICH_DISHES: readonly Dish[] = [
             servingsPerBatch: 4,
           },
           'Serve in the {bun}[ with the {salad+sauce}].',
+        ],
+      },
+    ],
+  },
+
+  {
+    name: 'garden sandwich',
+    family: 'sandwich',
+    mealTypes: LUNCH,
+    title: '{salad} sandwich',
+    required: ['salad', 'bread', 'spread'],
+    slots: {
+      salad: {
+        foods: ['tomato', 'cucumber', 'avocado', 'lettuce', 'radish'],
+        minCount: 2,
+        maxCount: 3,
+        portions: 1.3,
+        cut: 'slice',
+      },
+      spread: { foods: ['cream cheese', 'hummus', 'pesto', 'mayonnaise', 'butter'], portions: 1.3 },
+    },
+    methods: [
+      {
+        appliances: [],
+        steps: [
+          'Spread the {bread} to the edges with the {spread}.',
+          'Layer on the {salad}, season with {salt+pepper}, close and cut into triangles.',
         ],
       },
     ],

@@ -138,7 +138,7 @@ export const SEAFOOD_DISHES: readonly Dish[] = [
     required: ['fish', 'potato', 'coating'],
     slots: {
       fish: { foods: ['canned salmon', 'canned tuna', 'tuna', 'smoked mackerel'] },
-      potato: { portions: 0.8 },
+      potato: { portions: 1.2 },
       coating: { foods: ['breadcrumb', 'flour', 'cornmeal'], portions: 0.35 },
       oil: { portions: 2 },
     },

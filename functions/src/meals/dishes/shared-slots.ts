@@ -1,7 +1,13 @@
 import type { Slot } from '../dish';
 import { BERRIES, MELTING_CHEESES, MILKS, SHORT_PASTAS } from '../foods/food-lists';
 
-const STOCKS = ['vegetable stock', 'chicken stock', 'stock'] as const;
+const STOCKS = [
+  'vegetable stock',
+  'chicken stock',
+  'stock',
+  'vegetable bouillon cube',
+  'bouillon cube',
+] as const;
 const BREADS = ['bread', 'gluten-free bread'] as const;
 const TORTILLAS = ['tortilla', 'corn tortilla'] as const;
 const LEMONS = ['lemon', 'lemon juice'] as const;
@@ -40,7 +46,7 @@ export const SHARED_SLOTS: Readonly<Record<string, Slot>> = {
   cabbage: { foods: ['cabbage', 'coleslaw mix'] },
   eggplant: { foods: ['eggplant'] },
   mushrooms: { foods: ['mushroom'] },
-  potato: { foods: ['potato'], cut: 'chunk' },
+  potato: { foods: ['potato'], portions: 1.5, cut: 'chunk' },
   greens: { foods: ['spinach', 'kale', 'swiss chard'], portions: 0.7 },
   lettuce: { foods: ['lettuce', 'salad green'], cut: 'salad' },
   leaves: { foods: ['salad green', 'lettuce', 'arugula', 'watercress', 'spinach'], cut: 'salad' },

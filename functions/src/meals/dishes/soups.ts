@@ -292,9 +292,9 @@ export const SOUP_DISHES: readonly Dish[] = [
         appliances: ['microwave'],
         maxServings: 3,
         steps: [
-          'Mix the {oil+aromatics+chili+soySauce} in a large microwave-safe bowl. {protein+vegetables:microwave}.',
-          'Add the {stockOrWater+noodles} and microwave uncovered for {7:scaled-time}, stirring once, until tender. [The {protein} should be {protein:doneness}.]',
-          'Let stand for 1 minute[ and finish with the {sesameOil+greenOnion+cilantro}].',
+          'Mix the {oil+aromatics+chili+soySauce+stockOrWater} in a large microwave-safe bowl and microwave on high for {4:scaled-time}, until boiling.',
+          '{protein+vegetables+noodles:microwave}, until tender. [The {protein} should be {protein:doneness}.]',
+          'Stir, let stand for 1 minute and serve[ with the {sesameOil+greenOnion+cilantro}].',
         ],
       },
     ],
@@ -320,7 +320,7 @@ export const SOUP_DISHES: readonly Dish[] = [
         steps: [
           'Warm the {oil+aromatics} in a pot over medium heat. {vegetable:fry}.',
           'Add the {stockOrWater+soySauce}, bring to a boil and simmer for 3 minutes.',
-          'Beat the {egg} and pour into the soup in a thin stream while stirring slowly. Simmer for 1 minute, until set in ribbons. Finish with the {sesameOil+greenOnion+pepper}.',
+          'Beat the {egg} and pour into the soup in a thin stream while stirring slowly. Simmer for 1 minute, until set in ribbons. Finish with {sesameOil+greenOnion+pepper}.',
         ],
       },
     ],
@@ -356,7 +356,7 @@ export const SOUP_DISHES: readonly Dish[] = [
     required: ['main', 'potato', 'milk', 'onion'],
     slots: {
       main: { foods: [...WHITE_FISH, 'salmon', 'shrimp', 'corn', 'canned corn'], cut: 'chunk' },
-      potato: { portions: 0.75, cut: 'dice' },
+      potato: { portions: 1.1, cut: 'dice' },
       milk: { portions: 1.5 },
       stockOrWater: { portions: 1.5 },
     },
@@ -504,7 +504,7 @@ export const SOUP_DISHES: readonly Dish[] = [
       beet: { foods: ['beet'], cut: 'grate' },
       cabbage: { portions: 0.6 },
       carrot: { portions: 0.3, cut: 'grate' },
-      potato: { portions: 0.4 },
+      potato: { portions: 0.6 },
       stockOrWater: BOWLFUL,
     },
     methods: [

@@ -51,7 +51,7 @@ export const STEW_DISHES: readonly Dish[] = [
     title: '{vegetables} chili with {beans:plural}',
     required: ['beans', 'vegetables', 'sauceTomato', 'onion', 'chiliSpice'],
     slots: {
-      beans: { foods: CHILI_BEANS, maxCount: 2 },
+      beans: { foods: CHILI_BEANS },
       vegetables: {
         foods: [
           'sweet potato',
@@ -117,8 +117,8 @@ export const STEW_DISHES: readonly Dish[] = [
         cut: 'chunk',
       },
       stockOrWater: {
-        foods: ['beef stock', 'chicken stock', 'vegetable stock', 'stock', 'water'],
-        portions: 1.75,
+        foods: ['beef stock', 'chicken stock', 'vegetable stock', 'stock', 'bouillon cube', 'water'],
+        portions: 1.4,
       },
     },
     methods: [
@@ -349,7 +349,7 @@ export const STEW_DISHES: readonly Dish[] = [
       {
         appliances: ['slow cooker'],
         steps: [
-          'Rub the {meat} with the {paprika+salt+pepper}. Put in the slow cooker with the {onion+garlic+water}.',
+          'Rub the {meat} with {paprika+salt+pepper}. Put in the slow cooker with the {onion+garlic+water}.',
           'Cover and cook on low for 8 hours, until the meat falls apart.',
           SHRED_MEAT,
         ],
@@ -357,7 +357,7 @@ export const STEW_DISHES: readonly Dish[] = [
       {
         appliances: ['pressure cooker'],
         steps: [
-          'Rub the {meat} with the {paprika+salt+pepper}. Put in the pressure cooker with the {onion+garlic+water}, topping up to its minimum liquid level.',
+          'Rub the {meat} with {paprika+salt+pepper}. Put in the pressure cooker with the {onion+garlic+water}, topping up to its minimum liquid level.',
           'Cook at high pressure for 45 minutes, then let the pressure drop by itself for 15 minutes. The meat should fall apart.',
           SHRED_MEAT,
         ],
@@ -419,7 +419,7 @@ export const STEW_DISHES: readonly Dish[] = [
           '{grain:cook}',
           SOFTEN_ONION_IN_POT,
           'Add the {garlic+oregano+vegetable+sauceTomato+water}. Cover and simmer for 15 minutes, until very tender.',
-          'Season with {salt+pepper} and serve over the {grain}[ with the {feta+lemon+parsley}].',
+          'Season with {salt+pepper} and serve over the {grain}. [Finish with the {feta+lemon+parsley}.]',
         ],
       },
     ],
@@ -456,7 +456,7 @@ export const STEW_DISHES: readonly Dish[] = [
     title: '{meat+mushrooms} stroganoff with {side:plural}',
     required: ['mushrooms', 'sourCream', 'onion', 'side'],
     slots: {
-      meat: { foods: ['steak', 'pork tenderloin', ...CHICKEN_CUTS], portions: 0.8, cut: 'slice' },
+      meat: { foods: ['steak', 'beef', 'pork tenderloin', ...CHICKEN_CUTS], portions: 0.8, cut: 'slice' },
       mushrooms: { portions: 1.5 },
       sourCream: { foods: ['sour cream', 'crème fraîche', 'cream', 'soy cream'], portions: 2 },
       side: { foods: ['pasta', 'rice', 'brown rice'], usesProcedure: true },
@@ -489,6 +489,62 @@ export const STEW_DISHES: readonly Dish[] = [
           'Heat the {oil} in a deep frying pan over medium-high heat. {meat+onion:fry}, until the meat is {meat:doneness}.',
           'Stir in the {garlic+paprika+cabbage+sauceTomato}. Cover and simmer for 15 minutes, until soft.',
           'Season with {salt+pepper} and serve[ over the {rice}].',
+        ],
+      },
+    ],
+  },
+
+  {
+    name: 'chicken stew',
+    family: 'stew',
+    mealTypes: LUNCH_OR_DINNER,
+    title: '{chicken} stew with {vegetables:plural}',
+    required: ['chicken', 'vegetables', 'onion'],
+    slots: {
+      chicken: { foods: CHICKEN_CUTS, cut: 'chunk' },
+      vegetables: {
+        foods: [
+          'potato',
+          'carrot',
+          'sweet potato',
+          'leek',
+          'mushroom',
+          'parsnip',
+          'celery',
+          'green bean',
+          'pea',
+        ],
+        minCount: 2,
+        maxCount: 3,
+        portions: 2,
+        cut: 'chunk',
+      },
+      stockOrWater: { portions: 1.6 },
+    },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          'Heat the {oil} in a large pot over medium-high heat and brown the {chicken+onion} for 5 minutes.',
+          'Add the {vegetables+garlic+thyme+stockOrWater}. Bring to a simmer, cover and cook for 16 minutes, until the vegetables are soft and the meat is {chicken:doneness}.',
+          THICKEN_STEW,
+        ],
+      },
+      {
+        appliances: ['slow cooker'],
+        steps: [
+          'Put the {vegetables+onion+garlic+thyme+stockOrWater} in the slow cooker and lay the {chicken} on top.',
+          'Cover and cook on high for 4 hours, until the vegetables are soft and the meat is {chicken:doneness}.',
+          THICKEN_STEW,
+        ],
+      },
+      {
+        appliances: ['microwave'],
+        steps: [
+          SOFTEN_ONION_IN_MICROWAVE,
+          '{vegetables:microwave}.',
+          'Stir in the {chicken+garlic+thyme+stockOrWater}. Cover and microwave for {8:scaled-time}, stirring twice. Let stand for 3 minutes, and check that the meat is {chicken:doneness}.',
+          THICKEN_STEW,
         ],
       },
     ],

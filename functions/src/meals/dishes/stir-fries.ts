@@ -12,7 +12,8 @@ export const STIR_FRY_DISHES: readonly Dish[] = [
     family: 'stir-fry',
     mealTypes: LUNCH_OR_DINNER,
     title: '{protein+vegetables} stir-fry[ with {rice}]',
-    required: ['protein', 'vegetables', 'soySauce', 'aromatics'],
+    required: ['protein', 'vegetables', 'soySauce'],
+    recommended: ['garlic'],
     slots: { protein: PROTEIN, vegetables: VEGETABLES, oil: WOK_OIL },
     methods: [
       {
@@ -21,7 +22,7 @@ export const STIR_FRY_DISHES: readonly Dish[] = [
           '[{rice:cook}]',
           'Heat half the {oil} in a wok or frying pan over high heat. {protein:stir-fry}, until {protein:doneness}. Tip onto a plate.',
           'Heat the remaining {oil}. {vegetables:stir-fry}, until just tender.',
-          'Return the {protein} with the {aromatics+chili+soySauce} and a splash of water, and toss for 1 minute. [Finish with the {sesameOil+greenOnion}.] Serve at once[ over the {rice}].',
+          'Return the {protein} with the {garlic+ginger+chili+soySauce} and a splash of water, and toss for 1 minute. [Finish with the {sesameOil+greenOnion}.] Serve at once[ over the {rice}].',
         ],
       },
     ],
@@ -235,7 +236,7 @@ export const STIR_FRY_DISHES: readonly Dish[] = [
         appliances: ['stovetop'],
         steps: [
           '{noodles:cook}',
-          'Heat the {oil} in a large frying pan over medium heat. Fry the {egg} for 3 minutes, until the white is set, and lift out.',
+          'Heat the {oil} in a large frying pan over medium heat. Fry the {egg} for 3 minutes, until no runny white is left, and lift out.',
           'Stir the {garlic+chiliFlakes} in the same pan for 1 minute. [{greens:stir-fry}.] Toss in the {noodles+soySauce+sweetener} and serve topped with the {egg+greenOnion}.',
         ],
       },
@@ -284,7 +285,7 @@ export const STIR_FRY_DISHES: readonly Dish[] = [
         appliances: ['stovetop'],
         maxServings: 6,
         steps: [
-          'Heat half the {oil} in a nonstick frying pan over medium-high heat. {vegetables:stir-fry}, then tip onto a plate.',
+          'Heat half the {oil} in a nonstick frying pan over medium-high heat. {vegetables:stir-fry}. Tip onto a plate.',
           {
             text: 'Fry the {dumplings} in the remaining {oil} for 2 minutes. Pour in water to a depth of 5 mm, cover and steam for 8 minutes, until cooked through (74 °C / 165 °F inside), then uncover to crisp.',
             servingsPerBatch: 3,

@@ -105,7 +105,7 @@ export const TOAST_DISHES: readonly Dish[] = [
         steps: [
           '{beans:cook}',
           '{toast:cook}',
-          '[Spread the toast with the {butter}.] Spoon the {beans} over the toast and finish with the {cheese+pepper}.',
+          '[Spread the toast with the {butter}.] Spoon the {beans} over the toast and finish with {cheese+pepper}.',
         ],
       },
     ],
@@ -219,7 +219,7 @@ export const TOAST_DISHES: readonly Dish[] = [
         appliances: [],
         steps: [
           '{toast:cook}',
-          'Spread the toast with the {hummus} and top with the {vegetables}. Finish with the {oliveOil+sesameSeeds+pepper}.',
+          'Spread the toast with the {hummus} and top with the {vegetables}. Finish with {oliveOil+sesameSeeds+pepper}.',
         ],
       },
     ],
@@ -241,7 +241,7 @@ export const TOAST_DISHES: readonly Dish[] = [
         appliances: [],
         steps: [
           'Spread the {bread} with the {spread}.',
-          'Layer on the {salmon+cucumber+capers} and finish with the {dill+pepper}.',
+          'Layer on the {salmon+cucumber+capers} and finish with {dill+pepper}.',
         ],
       },
     ],
@@ -318,6 +318,69 @@ export const TOAST_DISHES: readonly Dish[] = [
           TOP_PIZZA,
           { text: 'Bake for 12 to 14 minutes, until the crust is brown underneath.', servingsPerBatch: 4 },
           '[Scatter over the {basil}.] Slice and serve.',
+        ],
+      },
+    ],
+  },
+
+  {
+    name: 'cheese on toast',
+    family: 'toast',
+    mealTypes: BREAKFAST_OR_LUNCH,
+    title: '{topping} and {cheese} melt',
+    required: ['cheese', 'toast', 'topping'],
+    slots: {
+      cheese: { portions: 1.7 },
+      topping: {
+        foods: ['ham', 'tomato', 'cooked chicken', 'deli turkey', 'apple', 'spinach'],
+        portions: 0.7,
+        cut: 'slice',
+      },
+    },
+    methods: [
+      {
+        appliances: ['microwave'],
+        maxServings: 6,
+        steps: [
+          '{toast:cook}',
+          'Lay the toasted {toast} on a paper towel and cover with the {mustard+topping+cheese}.',
+          {
+            text: 'Microwave on high for 45 seconds, until just melted.',
+            servingsPerBatch: 2,
+          },
+          'Season with {pepper} and eat at once.',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'stewed vegetables on toast',
+    family: 'toast',
+    mealTypes: BREAKFAST_OR_LUNCH,
+    title: 'Jammy {vegetable:plural} and tomato on toast',
+    required: ['vegetable', 'sauceTomato', 'toast', 'garlic'],
+    slots: {
+      vegetable: { foods: ['bell pepper', 'zucchini', 'eggplant'], portions: 1.2, cut: 'dice' },
+      sauceTomato: { portions: 0.8 },
+      oliveOil: { portions: 2 },
+    },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          'Heat the {oliveOil} in a large frying pan over medium-high heat. {vegetable:fry}.',
+          'Add the {garlic+paprika+sauceTomato} and simmer for 6 minutes, crushing with a fork, until jammy. Season with {salt+pepper}.',
+          'Meanwhile, {toast:cook}',
+          'Pile onto the toast[ and top with the {feta+parsley}].',
+        ],
+      },
+      {
+        appliances: ['microwave'],
+        steps: [
+          'Put the {oliveOil+garlic+paprika} in a microwave-safe bowl. {vegetable:microwave}.',
+          'Add the {sauceTomato} and microwave uncovered for {3:scaled-time}. Crush with a fork and season with {salt+pepper}.',
+          'Meanwhile, {toast:cook}',
+          'Pile onto the toast[ and top with the {feta+parsley}].',
         ],
       },
     ],

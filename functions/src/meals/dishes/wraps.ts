@@ -178,6 +178,7 @@ export const WRAP_DISHES: readonly Dish[] = [
     required: ['protein', 'wrap', 'warmSpice', 'salad'],
     recommended: ['yogurtTopping'],
     slots: {
+      warmSpice: { foods: ['cumin', 'paprika', 'ras el hanout', 'garam masala'] },
       protein: { foods: [...CHICKEN_CUTS, 'steak', 'mushroom', 'cauliflower'], cut: 'slice' },
       salad: WRAP_SALAD,
     },
@@ -377,7 +378,7 @@ export const WRAP_DISHES: readonly Dish[] = [
         appliances: ['stovetop'],
         steps: [
           'Scrunch the {cabbage} with the {lime} and a pinch of {salt}. [Stir in the {creamyDressing+cilantro}.]',
-          'Season the {fish} with the {warmSpice+pepper}. Heat the {oil} in a nonstick frying pan over medium-high heat and fry for {fish:fry-time}, turning once, until {fish:doneness}.',
+          'Season the {fish} with {warmSpice+pepper}. Heat the {oil} in a nonstick frying pan over medium-high heat and fry for {fish:fry-time}, turning once, until {fish:doneness}.',
           'Meanwhile, {warmTortilla:cook}',
           'Fill the {warmTortilla} with the slaw and top with the {fish+avocado}.',
         ],
@@ -391,7 +392,10 @@ export const WRAP_DISHES: readonly Dish[] = [
     title: '{protein} fajitas',
     required: ['protein', 'bellPepper', 'onion', 'warmTortilla', 'warmSpice'],
     slots: {
-      protein: { foods: [...CHICKEN_CUTS, 'steak', 'shrimp', 'mushroom', 'halloumi', 'tofu'], cut: 'slice' },
+      protein: {
+        foods: [...CHICKEN_CUTS, 'steak', 'beef', 'shrimp', 'mushroom', 'halloumi', 'tofu'],
+        cut: 'slice',
+      },
       bellPepper: { cut: 'slice' },
       onion: { portions: 1.5, cut: 'slice' },
       oil: { portions: 1.5 },

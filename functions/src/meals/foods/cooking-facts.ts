@@ -48,8 +48,14 @@ export interface CookingFacts {
   procedures?: readonly Procedure[];
   /** The food's kinds cook too differently to inherit these facts, as with "cheese" or "beef". */
   isGeneric?: boolean;
-  /** Used when it is in the kitchen, but never proposed for purchase. */
-  isLeftover?: boolean;
+  /** Steps assume that the food is safe to eat without further cooking. */
+  isPrecooked?: boolean;
+  /** A leftover or specialty that is used only when it is in the kitchen. */
+  isNeverPurchased?: boolean;
+  /** Counted in whole pieces, in addition to the foods of `isIndivisibleFood`. */
+  isIndivisible?: boolean;
+  /** A firm vegetable that would scorch in an open pan before it is tender. */
+  needsLid?: boolean;
 }
 
 export type FactsTable = Record<string, CookingFacts>;

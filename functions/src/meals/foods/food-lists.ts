@@ -27,6 +27,7 @@ export const FISH_FILLETS: FoodList = ['salmon', ...WHITE_FISH, 'trout'];
 export const STIR_FRY_PROTEINS: FoodList = [
   ...CHICKEN_CUTS,
   'steak',
+  'beef',
   'pork tenderloin',
   'pork chop',
   'pork',
@@ -63,7 +64,6 @@ export const EGG_VEGETABLES: FoodList = [
   'leek',
   'kale',
   'broccoli',
-  'green onion',
   'onion',
 ];
 export const SALAD_VEGETABLES: FoodList = [
@@ -141,11 +141,10 @@ export const CURRY_VEGETABLES: FoodList = [
   'eggplant',
   'squash',
   'sweet potato',
-  'green bean',
   'mushroom',
-  'pea',
-  'carrot',
+  'okra',
   'zucchini',
+  'green bean',
   'mixed vegetable',
 ];
 export const STEAMING_VEGETABLES: FoodList = [

@@ -41,6 +41,15 @@ export const UNSUPPORTED_KINDS: ReadonlySet<string> = new Set([
   'malt vinegar',
   'black vinegar',
   'jelly',
+  'chicken of the woods',
+  'puffball',
+  'pastina',
+  'squid ink pasta',
+  'kelp noodle',
+  'dark soy sauce',
+  'elephant garlic',
+  'garlic sausage',
+  'olive bread',
 ]);
 
 export function isFoodName(name: string): name is FoodName {

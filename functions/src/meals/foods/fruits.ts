@@ -74,7 +74,7 @@ export const FRUITS = {
   blueberry: BERRY,
   raspberry: BERRY,
   blackberry: BERRY,
-  berry: BERRY,
+  berry: { ...BERRY, namesKind: true },
   lemon: { ...CITRUS, preparedName: 'lemon juice' },
   lime: { ...CITRUS, preparedName: 'lime juice' },
   'lemon juice': { portion: [2, 'tsp'], group: 'acid', titleName: 'lemon' },

@@ -4,6 +4,7 @@ const SEAFOOD_GROUPS = ['fish', 'salmon', 'trout', 'tuna', 'sardine', 'shrimp', 
 const CONFLICTS: readonly (readonly [readonly string[], readonly string[]])[] = [
   [SEAFOOD_GROUPS, ['cheese', 'parmesan', 'apple', 'ham']],
   [['kimchi'], ['feta', 'parmesan', 'cabbage']],
+  [['berry'], ['blueberry', 'strawberry', 'raspberry', 'blackberry']],
   [['banana'], ['watermelon', 'melon', 'grapefruit']],
   [['potato'], ['sweet potato', 'squash']],
   [['sweet potato'], ['squash']],

@@ -51,6 +51,7 @@ const SAUSAGE_CUTS = {
   grate: 'Remove the skins from the {food} and crumble the meat.',
 };
 const DELI_MEAT = {
+  isPrecooked: true,
   portion: [40, 'g'],
   preparation: { default: 'Chop the {food}.', whole: '' },
   preparationMinutes: 0.15,
@@ -70,18 +71,21 @@ const FISH_FILLET = {
   doneness: 'opaque and flaky (63 °C / 145 °F inside)',
 } as const;
 const CANNED_FISH = {
+  isPrecooked: true,
   portion: [70, 'g'],
   preparation: 'Drain the {food}.',
   preparationMinutes: 0.15,
 } as const;
 const BIVALVE = {
   portion: [450, 'g'],
+  isNeverPurchased: true,
   isPlural: true,
   preparation: 'Scrub the {food}, discarding any that are cracked or stay open when tapped.',
   preparationMinutes: 2.5,
   minutes: { simmer: 6 },
 } as const;
 const CANNED_LEGUME = {
+  isPrecooked: true,
   portion: [120, 'g'],
   listName: 'canned {food}',
   preparation: 'Drain and rinse the {food} (canned or already cooked, not dried).',
@@ -125,11 +129,11 @@ export const PROTEINS = {
   'chicken drumstick': { ...BONE_IN_CHICKEN, portion: [2, 'pcs'] },
   'chicken leg': { ...BONE_IN_CHICKEN, portion: [1, 'pcs'], minutes: { roast: 45 } },
   'chicken wing': { ...BONE_IN_CHICKEN, portion: [300, 'g'], isPlural: true },
-  'whole chicken': { ...BONE_IN_CHICKEN, portion: [0.22, 'pcs'] },
+  'whole chicken': { ...BONE_IN_CHICKEN, portion: [0.22, 'pcs'], isIndivisible: true },
   'cooked chicken': {
     ...CHICKEN,
     portion: [90, 'g'],
-    isLeftover: true,
+    isNeverPurchased: true,
     preparation: 'Shred the {food}.',
     minutes: { fry: 3, simmer: 4, microwave: 2 },
     doneness: 'piping hot (74 °C / 165 °F)',
@@ -148,7 +152,16 @@ export const PROTEINS = {
     minutes: { fry: 3, sear: 4 },
     doneness: WHOLE_CUT_DONENESS,
   },
-  beef: { ...STEWING_MEAT, isGeneric: true },
+  beef: {
+    ...STEWING_MEAT,
+    isGeneric: true,
+    preparation: {
+      default: STEWING_MEAT.preparation,
+      slice: 'On a separate board, slice the {food} very thinly across the grain.',
+    },
+    minutes: { fry: 4 },
+    doneness: WHOLE_CUT_DONENESS,
+  },
   'stewing beef': { ...STEWING_MEAT, group: 'beef', titleName: 'beef', preparedName: 'beef' },
   lamb: { ...STEWING_MEAT, isGeneric: true },
   'lamb shoulder': { ...STEWING_MEAT, group: 'lamb', titleName: 'lamb', preparedName: 'lamb' },
@@ -206,7 +219,7 @@ export const PROTEINS = {
     doneness: 'cooked through (71 °C / 160 °F)',
   },
   'hot dog': {
-    portion: [1, 'pcs'],
+    portion: [2, 'pcs'],
     group: 'sausage',
     minutes: { sear: 3 },
     doneness: 'piping hot (74 °C / 165 °F)',
@@ -279,7 +292,7 @@ export const PROTEINS = {
     minutes: { sear: 5, roast: 18 },
     doneness: 'browned and hot right through',
   },
-  dumpling: { portion: [6, 'pcs'] },
+  dumpling: { portion: [6, 'pcs'], isNeverPurchased: true },
   chickpea: CANNED_LEGUME,
   'black bean': CANNED_LEGUME,
   'kidney bean': CANNED_LEGUME,
@@ -315,6 +328,7 @@ export const PROTEINS = {
   'dried bean': {
     ...DRIED_LEGUME,
     portion: [80, 'g'],
+    isNeverPurchased: true,
     group: 'bean',
     titleName: 'bean',
     preparedName: 'bean',
@@ -322,6 +336,7 @@ export const PROTEINS = {
   'dried chickpea': {
     ...DRIED_LEGUME,
     portion: [80, 'g'],
+    isNeverPurchased: true,
     group: 'chickpea',
     titleName: 'chickpea',
     preparedName: 'chickpea',

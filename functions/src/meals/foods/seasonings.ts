@@ -22,6 +22,12 @@ const NUT = {
   preparationMinutes: 0.1,
 } as const;
 const STOCK = { portion: [100, 'ml'], group: 'stock', preparedName: 'stock' } as const;
+const BOUILLON = {
+  ...STOCK,
+  isNeverPurchased: true,
+  preparation: 'Make the stock from {food}s and hot water, as the package directs.',
+  preparationMinutes: 0.1,
+};
 const TOMATO_SAUCE = { portion: [90, 'ml'], group: 'tomato' } as const;
 const CURRY_PASTE = { portion: [0.75, 'tbsp'], preparedName: 'curry paste' } as const;
 
@@ -97,6 +103,8 @@ export const SEASONINGS = {
   'vegetable stock': STOCK,
   'chicken stock': STOCK,
   'beef stock': STOCK,
+  'bouillon cube': { ...BOUILLON, listName: 'stock' },
+  'vegetable bouillon cube': { ...BOUILLON, listName: 'vegetable stock' },
   'peanut butter': NUT_BUTTER,
   'almond butter': NUT_BUTTER,
   'sunflower seed butter': NUT_BUTTER,

@@ -14,11 +14,11 @@ function createAbsorptionProcedures({
   return [
     {
       appliance: 'stovetop',
-      step: `rinse the {food} and put it in a saucepan with ${waterRatio} its volume of water. Bring to a boil, cover and cook over low heat for ${simmerMinutes} minutes, then keep covered off the heat.`,
+      step: `rinse the {food} and put it in a saucepan with ${waterRatio} its volume of water. Bring to a boil, cover and cook over low heat for ${simmerMinutes} minutes, then let it stand off the heat.`,
     },
     {
       appliance: 'microwave',
-      step: `rinse the {food} and put it in a deep microwave-safe bowl with twice its volume of water. Microwave on high for {3:scaled-time}, until boiling, then cover loosely and microwave at half power for ${simmerMinutes} minutes, until tender. Keep covered.`,
+      step: `rinse the {food} and put it in a deep microwave-safe bowl with twice its volume of water. Microwave on high for {3:scaled-time}, until boiling, then cover loosely and microwave at half power for ${simmerMinutes} minutes, until tender, adding a splash of water if it dries out.`,
     },
     {
       appliance: 'pressure cooker',
@@ -47,7 +47,7 @@ const PASTA = {
 const NOODLES = {
   portion: [80, 'g'],
   group: 'noodle',
-  minutes: { simmer: 4 },
+  minutes: { simmer: 4, microwave: 3 },
   procedures: [
     {
       appliance: 'stovetop',
@@ -92,18 +92,14 @@ const TOAST_PROCEDURES: readonly Procedure[] = [
     step: { text: 'toast the {food} until golden.', servingsPerBatch: 1, unstatedMinutes: 2 },
   },
 ];
+const WARM_IN_PAN = 'warm the {food} in a dry pan for 20 seconds on each side, and keep wrapped in a towel.';
 const WARMING_PROCEDURES: readonly Procedure[] = [
   {
-    appliance: 'stovetop',
-    step: {
-      text: 'warm the {food} in a dry pan for 20 seconds on each side, and keep wrapped in a towel.',
-      servingsPerBatch: 1,
-    },
-  },
-  {
     appliance: 'microwave',
-    step: 'wrap the {food} in a damp paper towel and microwave on high for {0.5:scaled-time}, until warm.',
+    step: 'wrap the {food} in a damp paper towel and microwave on high for {0.4:scaled-time}, until warm.',
   },
+  { appliance: 'stovetop', maxServings: 4, step: { text: WARM_IN_PAN, unstatedMinutes: 3 } },
+  { appliance: 'stovetop', step: { text: WARM_IN_PAN, servingsPerBatch: 1 } },
 ];
 const SLICED_BREAD = {
   portion: [2, 'pcs'],
@@ -140,7 +136,7 @@ export const STARCHES = {
     portion: [190, 'g'],
     group: 'rice',
     titleName: 'rice',
-    isLeftover: true,
+    isNeverPurchased: true,
     minutes: { simmer: 6 },
     procedures: [
       {
@@ -185,6 +181,7 @@ export const STARCHES = {
   oat: { portion: [50, 'g'] },
   'gluten-free oat': { portion: [50, 'g'], group: 'oat', titleName: 'oat', preparedName: 'oat' },
   granola: { portion: [30, 'g'] },
+  cereal: { portion: [20, 'g'], namesKind: true },
   muesli: { portion: [30, 'g'] },
   pasta: PASTA,
   'gluten-free pasta': { ...PASTA, titleName: 'pasta', preparedName: 'pasta' },

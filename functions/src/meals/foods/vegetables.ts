@@ -152,7 +152,8 @@ export const VEGETABLES = {
   },
   squash: {
     ...ROOT,
-    portion: [130, 'g'],
+    portion: [120, 'g'],
+    needsLid: true,
     namesKind: true,
     preparation: {
       dice: 'Peel and seed the {food} and cut into 1 cm dice.',
@@ -162,11 +163,12 @@ export const VEGETABLES = {
     minutes: { fry: 10, simmer: 12, roast: 25, microwave: 5 },
   },
   'bitter melon': {
+    isNeverPurchased: true,
     portion: [80, 'g'],
     preparation: 'Halve and seed the {food}, slice thinly and rinse.',
     minutes: { fry: 7, microwave: 3 },
   },
-  okra: { portion: [80, 'g'], preparation: TRIM_STALKS, minutes: { fry: 9, simmer: 12 } },
+  okra: { portion: [80, 'g'], preparation: TRIM_STALKS, minutes: { fry: 9, simmer: 12, microwave: 4 } },
   corn: {
     portion: [70, 'g'],
     preparation: 'If the {food} is on the cob, slice off the kernels.',
@@ -183,12 +185,14 @@ export const VEGETABLES = {
   },
   broccoli: {
     portion: [90, 'g'],
+    needsLid: true,
     preparation: FLORET_CUTS,
     preparationMinutes: 0.3,
     minutes: { fry: 6, simmer: 5, roast: 16, microwave: 3 },
   },
   cauliflower: {
     portion: [100, 'g'],
+    needsLid: true,
     preparation: FLORET_CUTS,
     preparationMinutes: 0.3,
     minutes: { fry: 8, simmer: 10, roast: 25, microwave: 4 },
@@ -236,6 +240,7 @@ export const VEGETABLES = {
     minutes: { fry: 4, simmer: 4, roast: 12, microwave: 2, sear: 3 },
   },
   'green bean': {
+    needsLid: true,
     portion: [80, 'g'],
     preparation: TRIM_STALKS,
     minutes: { fry: 7, simmer: 7, roast: 16, microwave: 4 },
@@ -269,14 +274,16 @@ export const VEGETABLES = {
   },
   potato: {
     ...ROOT,
-    portion: [180, 'g'],
+    portion: [120, 'g'],
+    needsLid: true,
     isPlural: true,
     minutes: { fry: 14, simmer: 15, roast: 35, microwave: 6 },
     procedures: BAKED_POTATO_PROCEDURES,
   },
   'sweet potato': {
     ...ROOT,
-    portion: [170, 'g'],
+    portion: [120, 'g'],
+    needsLid: true,
     isPlural: true,
     minutes: { fry: 12, simmer: 13, roast: 28, microwave: 5 },
     procedures: BAKED_POTATO_PROCEDURES,
@@ -356,10 +363,11 @@ export const VEGETABLES = {
     preparationMinutes: 0.3,
   },
   kimchi: {
+    isNeverPurchased: true,
     portion: [60, 'g'],
     preparation: 'Roughly chop the {food}.',
     preparationMinutes: 0.15,
-    minutes: { fry: 3 },
+    minutes: { fry: 3, microwave: 1 },
   },
   olive: { portion: [25, 'g'], preparation: 'Pit and halve the {food}.', preparationMinutes: 0.3 },
   pickle: { portion: [40, 'g'], isPlural: true, preparation: 'Dice the {food}.' },

@@ -1,10 +1,18 @@
 import type { Step } from '../foods/cooking-facts';
 import { countMicrowaveBatches } from './cooking-time';
+import { formatList } from './format-text';
 
 const MAX_SERVINGS_PER_PAN = 6;
 const MIN_BATCHES_FOR_TWO_PANS = 3;
 const STOVETOP_PAN = /(?<!sheet )\bpan\b|(?<!air-)\bfry\b/i;
 export const MICROWAVE_VERB = /\bmicrowave(?!-safe)/i;
+
+const CAPACITY_ADVICE = [
+  { pattern: /saucepan|\bpot\b/, phrase: 'use your largest pots' },
+  { pattern: /frying pan/, phrase: 'divide the frying between two large pans' },
+  { pattern: /sheet pan/, phrase: 'spread the food over two or three sheet pans' },
+  { pattern: MICROWAVE_VERB, phrase: 'microwave half at a time (the times are for each half)' },
+];
 
 function countBatches({ servingsPerBatch }: Step, servings: number): number {
   return servingsPerBatch ? Math.ceil(servings / servingsPerBatch) : 1;
@@ -29,12 +37,6 @@ export function appendBatchNote(step: Step, servings: number): string {
 export function listCapacityNotes(steps: readonly Step[], servings: number): string[] {
   if (servings <= MAX_SERVINGS_PER_PAN) return [];
   const text = steps.flatMap((step) => (step.servingsPerBatch ? [] : step.text)).join(' ');
-  return [
-    { pattern: /frying pan/, note: 'For this many servings, use two large frying pans side by side.' },
-    { pattern: /sheet pan/, note: 'For this many servings, spread the food over two or three sheet pans.' },
-    {
-      pattern: MICROWAVE_VERB,
-      note: 'For this many servings, microwave half at a time; the times are for each half.',
-    },
-  ].flatMap(({ pattern, note }) => (pattern.test(text) ? note : []));
+  const advice = CAPACITY_ADVICE.filter(({ pattern }) => pattern.test(text)).map(({ phrase }) => phrase);
+  return advice.length > 0 ? [`For this many servings, ${formatList(advice)}.`] : [];
 }

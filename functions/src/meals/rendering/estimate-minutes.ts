@@ -15,6 +15,7 @@ interface BackgroundTask {
 }
 
 const ROUNDING_MINUTES = 5;
+const BATCH_CHANGE_MINUTES = 0.6;
 /** Matches only the upper bound of "8 to 10 minutes". */
 const STATED_TIME = /(\d+) (second|minute|hour)s?( on each side)?/g;
 const MINUTES_PER_UNIT = new Map([
@@ -48,10 +49,12 @@ export function sumStatedMinutes(text: string): number {
 
 function estimateStepMinutes(step: Step, servings: number): number {
   const activeMinutes = sumStatedMinutes(step.text) + (step.unstatedMinutes ?? 0);
+  const repetitionCount = countRepetitions(step, servings);
   const handling = activeMinutes > 0 ? TIMED_STEP_HANDLING : UNTIMED_STEP_HANDLING;
   const heating = HEATING_ALLOWANCES.find(({ pattern }) => pattern.test(step.text));
   return (
-    activeMinutes * countRepetitions(step, servings) +
+    activeMinutes * repetitionCount +
+    BATCH_CHANGE_MINUTES * (repetitionCount - 1) +
     applyAllowance(handling, servings) +
     (heating ? applyAllowance(heating, servings) : 0)
   );

@@ -1,13 +1,13 @@
 import lowerFirst from 'lodash/lowerFirst';
 import memoize from 'lodash/memoize';
 import type { Amount } from '@domain/amount/amount';
-import { roundToMeasurable } from '@domain/amount/scale-amount';
 import { PROPER_NOUNS } from '@domain/food/data/nouns';
 import { formatFoodName, pluralizeName, singularizeName } from '@domain/food/inflect-name';
 import { splitList } from '@domain/food/split-list';
 import { isIndivisibleFood } from '@domain/recipe/scale-recipe';
 import type { ResolvedSlot } from '../dish-slots';
 import type { CookingFood } from '../kitchen';
+import { roundAmount } from './round-amount';
 
 /** A food in a slot, with its amount for the household. */
 export interface MeasuredFood {
@@ -32,9 +32,8 @@ function computeAmount({ baseName, facts }: CookingFood, portionCount: number): 
   if (!facts.portion) return { quantity: null, unit: null };
   const [portionQuantity, unit] = facts.portion;
   const quantity = portionQuantity * portionCount;
-  if (unit === 'pcs' && isIndivisibleFood(baseName))
-    return { quantity: Math.max(1, Math.round(quantity)), unit };
-  return roundToMeasurable(quantity, unit);
+  const isWholeCount = unit === 'pcs' && (facts.isIndivisible || isIndivisibleFood(baseName));
+  return isWholeCount ? { quantity: Math.max(1, Math.round(quantity)), unit } : roundAmount(quantity, unit);
 }
 
 export function measureFood(food: CookingFood, slot: ResolvedSlot, portionCount: number): MeasuredFood {
@@ -74,7 +73,11 @@ export function formatTitleModifier({ food }: MeasuredFood): string {
   return formatModifierName(food.facts.titleName ?? getShortName(food));
 }
 
-/** The name on its own, as in "rice with black beans". */
-export function formatTitleNoun(measured: MeasuredFood): string {
-  return inflectName(measured.food.facts.titleName ?? getShortName(measured.food), measured);
+/** The name on its own, as in "rice with black beans". Its number is that of one portion. */
+export function formatTitleNoun({ food, slot }: MeasuredFood): string {
+  const name = food.facts.titleName ?? getShortName(food);
+  const [quantity = 0, unit] = food.facts.portion ?? [];
+  return unit === 'pcs' && quantity >= 1
+    ? formatPluralName(name)
+    : inflectName(name, measureFood(food, slot, 1));
 }

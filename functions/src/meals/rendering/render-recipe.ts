@@ -1,11 +1,11 @@
 import sortBy from 'lodash/sortBy';
 import takeWhile from 'lodash/takeWhile';
+import { isStaple } from '@domain/food/match-food';
 import { normalizeName } from '@domain/food/normalize-name';
 import { APPLIANCES, type Appliance, type ProfileSettings } from '@domain/profile/profile';
 import type { Recipe, RecipeIngredient } from '@domain/recipe/recipe';
 import type { ResolvedMethod } from '../dish-slots';
 import type { FilledSlot } from '../fill-slots';
-import type { CookingFood } from '../kitchen';
 import { appendBatchNote, listCapacityNotes } from './batching';
 import { estimateMinutes, sumStatedMinutes } from './estimate-minutes';
 import { formatSentences, formatTemperature } from './format-text';
@@ -14,11 +14,11 @@ import { renderPreparation } from './render-preparation';
 import { renderStep, type RenderContext, type RenderedStep } from './render-step';
 import { renderTitle } from './render-title';
 
-export interface RenderedRecipe {
-  content: Pick<Recipe, 'title' | 'servings' | 'appliances' | 'ingredients' | 'steps'> & { minutes: number };
-  /** The foods of the required ingredients, the main ingredient first. */
-  requiredFoods: CookingFood[];
-  titleFoods: CookingFood[];
+export interface RecipeContent extends Pick<
+  Recipe,
+  'title' | 'servings' | 'appliances' | 'ingredients' | 'steps'
+> {
+  minutes: number;
 }
 
 const PREHEAT_MINUTES: Partial<Record<Appliance, number>> = { oven: 10, grill: 10, 'air fryer': 3 };
@@ -78,7 +78,7 @@ export function renderRecipe(
   method: ResolvedMethod,
   filledSlots: readonly FilledSlot[],
   profile: ProfileSettings,
-): RenderedRecipe | null {
+): RecipeContent | null {
   const context = createContext(filledSlots, profile);
   const title = renderTitle(method.title, context);
   const cookingSteps = renderCookingSteps(method, context);
@@ -86,10 +86,11 @@ export function renderRecipe(
 
   const usedSlotNames = new Set(cookingSteps.flatMap(({ slotNames }) => slotNames));
   const foods = [...context.foodsBySlot.values()].flat().filter(({ slot }) => usedSlotNames.has(slot.name));
+  // A slot that falls back to a staple, such as stock or water, cannot be left out.
   const requiredFoods = foods.filter(
     (measured) =>
       measured.slot.presence === 'required' ||
-      measured.food.source === 'staple' ||
+      measured.slot.foods.some(isStaple) ||
       title.namedFoods.includes(measured),
   );
 
@@ -100,19 +101,13 @@ export function renderRecipe(
   const usedAppliances = [...method.appliances, ...steps.flatMap(({ side }) => side?.appliance ?? [])];
 
   return {
-    content: {
-      title: title.text,
-      minutes: estimateMinutes(steps, servings, preheating.minutes),
-      servings,
-      appliances: APPLIANCES.filter((appliance) => usedAppliances.includes(appliance)),
-      ingredients: sortBy(foods, ({ food }) => food.source === 'staple').map((measured) =>
-        toIngredient(measured, !requiredFoods.includes(measured)),
-      ),
-      steps: [setupText, ...steps.map((step) => appendBatchNote(step, servings))].filter(
-        (text) => text !== '',
-      ),
-    },
-    requiredFoods: requiredFoods.map(({ food }) => food),
-    titleFoods: title.namedFoods.map(({ food }) => food),
+    title: title.text,
+    minutes: estimateMinutes(steps, servings, preheating.minutes),
+    servings,
+    appliances: APPLIANCES.filter((appliance) => usedAppliances.includes(appliance)),
+    ingredients: sortBy(foods, ({ food }) => food.source === 'staple').map((measured) =>
+      toIngredient(measured, !requiredFoods.includes(measured)),
+    ),
+    steps: [setupText, ...steps.map((step) => appendBatchNote(step, servings))].filter((text) => text !== ''),
   };
 }

@@ -1,5 +1,5 @@
 import type { Technique } from '../foods/cooking-facts';
-import { getTechniqueMinutes } from './cooking-time';
+import { getTechniqueMinutes, scaleMicrowaveMinutes } from './cooking-time';
 import { formatList, formatMinutes } from './format-text';
 import { formatStepName, type MeasuredFood } from './measure-food';
 
@@ -15,7 +15,7 @@ export interface StagingStyle {
 }
 
 interface Stage {
-  names: string[];
+  foods: MeasuredFood[];
   /** From the start of this stage to the end of the last. */
   remainingMinutes: number;
 }
@@ -55,10 +55,16 @@ export const STAGING_STYLES: ReadonlyMap<string, StagingStyle> = new Map([
   ],
 ]);
 
+function getToleranceMinutes({ food }: MeasuredFood, style: StagingStyle, servings: number): number {
+  // Meat and fish suffer more from overcooking than vegetables do.
+  const minutes = food.facts.doneness ? style.toleranceMinutes / 2 : style.toleranceMinutes;
+  return style.technique === 'microwave' ? scaleMicrowaveMinutes(minutes, servings) : minutes;
+}
+
 function groupIntoStages(foods: readonly MeasuredFood[], style: StagingStyle, servings: number): Stage[] {
   const timedFoods = foods
     .map((measured) => ({
-      name: formatStepName(measured),
+      measured,
       minutes: Math.round(
         getTechniqueMinutes(measured.food, style.technique, servings) * (style.timeFactor ?? 1),
       ),
@@ -66,11 +72,13 @@ function groupIntoStages(foods: readonly MeasuredFood[], style: StagingStyle, se
     .sort((a, b) => b.minutes - a.minutes);
 
   const stages: Stage[] = [];
-  for (const { name, minutes } of timedFoods) {
+  for (const { measured, minutes } of timedFoods) {
     const lastStage = stages.at(-1);
-    if (lastStage && lastStage.remainingMinutes - minutes <= style.toleranceMinutes)
-      lastStage.names.push(name);
-    else stages.push({ names: [name], remainingMinutes: minutes });
+    if (lastStage && lastStage.remainingMinutes - minutes <= getToleranceMinutes(measured, style, servings)) {
+      lastStage.foods.push(measured);
+    } else {
+      stages.push({ foods: [measured], remainingMinutes: minutes });
+    }
   }
   return stages;
 }
@@ -78,12 +86,17 @@ function groupIntoStages(foods: readonly MeasuredFood[], style: StagingStyle, se
 /** Starts the slowest food first, so that all are done at the same time. */
 export function renderStages(foods: readonly MeasuredFood[], style: StagingStyle, servings: number): string {
   const stages = groupIntoStages(foods, style, servings);
-  const clauses = stages.map(({ names, remainingMinutes }, index) => {
+  const coveredStage = stages.find(
+    (stage) => style.technique === 'fry' && stage.foods.some(({ food }) => food.facts.needsLid),
+  );
+  const clauses = stages.map((stage, index) => {
     const phrase = index === 0 ? (style.firstPhrase ?? style.phrase) : style.phrase;
-    const minutes = remainingMinutes - (stages[index + 1]?.remainingMinutes ?? 0);
-    return `${phrase.replace('{foods}', formatList(names))} for ${formatMinutes(minutes)}`;
+    const minutes = stage.remainingMinutes - (stages[index + 1]?.remainingMinutes ?? 0);
+    const names = formatList(stage.foods.map(formatStepName));
+    const lidNote = stage === coveredStage ? ' (lid on between stirs)' : '';
+    return `${phrase.replace('{foods}', names)} for ${index > 0 ? 'another ' : ''}${formatMinutes(minutes)}${lidNote}`;
   });
   return clauses.length === 1
     ? clauses.join('')
-    : `${clauses.slice(0, -1).join('. ')}, then ${clauses.at(-1)} more`;
+    : `${clauses.slice(0, -1).join('. ')}, then ${clauses.at(-1)}`;
 }
