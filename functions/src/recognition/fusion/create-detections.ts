@@ -11,6 +11,7 @@ import { getArea, getContainment, getOverlap, suppressDuplicates } from '../box-
 import type { FoodCandidate } from './food-candidate';
 
 const MIN_LISTED_CONFIDENCE = 0.25;
+const MIN_RELATIVE_OBJECTNESS = 0.45;
 const MAX_UNSURE_COUNT = 5;
 export const MAX_ALTERNATIVE_COUNT = 3;
 
@@ -18,16 +19,24 @@ function removeOverlaps(ranked: readonly FoodCandidate[]): FoodCandidate[] {
   return suppressDuplicates(ranked, (first, second) => getOverlap(first, second) > 0.55);
 }
 
-/** True for a box around several of the other candidates, such as a bowl of eggs. */
-function isGroup({ box }: FoodCandidate, ranked: readonly FoodCandidate[]): boolean {
+/** True for a box around several well-outlined candidates, such as a bowl of eggs. */
+function isGroup({ box, objectness }: FoodCandidate, ranked: readonly FoodCandidate[]): boolean {
   const members = ranked.filter(
-    (other) => getArea(other.box) < getArea(box) * 0.6 && getContainment(other.box, box) > 0.8,
+    (other) =>
+      other.objectness >= objectness / 2 &&
+      getArea(other.box) < getArea(box) * 0.6 &&
+      getContainment(other.box, box) > 0.8,
   );
   return removeOverlaps(members).length >= 2;
 }
 
-/** Returns one candidate for each physical object. */
-function selectInstances(ranked: readonly FoodCandidate[]): FoodCandidate[] {
+/** Returns one candidate for each physical object. Poorly outlined boxes are fragments of the others. */
+function selectInstances(candidates: readonly FoodCandidate[]): FoodCandidate[] {
+  const minObjectness = Math.max(...candidates.map(({ objectness }) => objectness)) * MIN_RELATIVE_OBJECTNESS;
+  const outlined = candidates.filter(
+    ({ isFromLabel, objectness }) => isFromLabel || objectness >= minObjectness,
+  );
+  const ranked = sortBy(outlined, ({ objectness }) => -objectness);
   return removeOverlaps(ranked.filter((candidate) => !isGroup(candidate, ranked)));
 }
 

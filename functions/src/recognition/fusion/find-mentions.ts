@@ -4,7 +4,8 @@ import { getBoundingBox, getContainment } from '../box-geometry';
 import { INGREDIENT_PREFIXES, INGREDIENT_SUFFIXES } from './data/label-words';
 import { findNextLine, type LabelLine, removeSmallPrint } from './label-lines';
 import type { LabelTerm } from './label-terms';
-import { matchTerm, type TermMatch } from './match-term';
+import { matchTerm } from './match-term';
+import { estimateReadConfidence } from './read-confidence';
 
 const MAX_TERM_WORD_COUNT = 5;
 const MAX_PHRASE_LINE_COUNT = 3;
@@ -12,8 +13,7 @@ const MAX_PHRASE_LINE_COUNT = 3;
 const PREFIX_WINDOW = 2;
 /** A longer line is a sentence, which mentions foods without naming the product. */
 const MAX_TITLE_WORD_COUNT = 6;
-/** A reading this confident has no wrong letters, so a near match is a different word or a cropped one. */
-const ERROR_FREE_SCORE = 0.97;
+const MIN_READ_CONFIDENCE = 0.4;
 
 /** An occurrence of a food's name or brand in the text of the photo. */
 export interface Mention {
@@ -32,15 +32,6 @@ export interface Mention {
 interface PhraseWord {
   word: string;
   line: LabelLine;
-}
-
-/** Illegible text spells short terms by chance, so the evidence is the number of reliably read letters. */
-function estimateReadConfidence({ term, editCount }: TermMatch, readKey: string, score: number): number {
-  const isCropped = term.key.includes(readKey) || readKey.includes(term.key);
-  const editCost = isCropped || score < ERROR_FREE_SCORE ? 2.25 : 4;
-  const rareTermCost = term.source === 'name' ? 0 : 0.5;
-  const evidence = term.key.length * score - editCount * editCost - rareTermCost;
-  return 1 / (1 + Math.exp(-2 * (evidence - 2.5)));
 }
 
 /** Returns the words of `line`, followed by those of the lines that continue it. */
@@ -100,6 +91,6 @@ export function findMentions(allLines: readonly LabelLine[]): Mention[] {
   const lines = removeSmallPrint(allLines);
   const mentions = lines
     .flatMap((line) => findLineMentions(line, lines))
-    .filter((mention) => mention.readConfidence >= 0.3);
+    .filter((mention) => mention.readConfidence >= MIN_READ_CONFIDENCE);
   return mentions.filter((mention) => !mentions.some((other) => isPartOf(mention, other)));
 }

@@ -6,6 +6,8 @@ import type { PackSize } from './read-pack-size';
 export interface FoodCandidate {
   food: Food;
   box: Box;
+  /** How well `box` outlines one whole object, from 0 to 1. */
+  objectness: number;
   confidence: number;
   /** Names of other foods that the object could be, most probable first. */
   alternatives: string[];

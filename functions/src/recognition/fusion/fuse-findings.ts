@@ -1,6 +1,7 @@
 import type { Recognition } from '@domain/scan/photo-scanner';
 import type { Finding } from '../finder';
 import { createDetections } from './create-detections';
+import { discountPictures } from './discount-pictures';
 import { identifyPackages } from './identify-packages';
 import { identifyProduce } from './identify-produce';
 import { createLabelLine } from './label-lines';
@@ -12,7 +13,7 @@ export function fuseFindings(findings: readonly Finding[]): Recognition {
   const lines = findings.filter((finding) => finding.kind === 'text').map(createLabelLine);
   const objects = findings.filter((finding) => finding.kind === 'object');
   const packages = identifyPackages(lines, objects);
-  const produce = identifyProduce(objects);
+  const produce = discountPictures(identifyProduce(objects), lines, objects);
   const detections = createDetections(resolveOverlaps(packages, produce));
   return { detections, unnamedObjects: selectUnnamedObjects(objects, produce, detections) };
 }

@@ -1,4 +1,3 @@
-import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 import type { Food } from '@domain/food/food';
 import { listLineage } from '@domain/food/food-index';
@@ -54,7 +53,9 @@ function listPackageLines(
 /** Whether the variety is legible changes from photo to photo, and two scans of one carton should merge. */
 function generalizeVariety(food: Food): Food {
   const family = listLineage(food).find((ancestor) => FOOD_FAMILIES.has(ancestor.name));
-  return family && isEqual(family.diets, food.diets) ? family : food;
+  if (family === undefined || food.name.includes('-free')) return food;
+  // The family must not suit a diet that the variety breaks.
+  return family.diets.every((diet) => food.diets.includes(diet)) ? family : food;
 }
 
 /** Returns one candidate for each package whose text names a food. */
@@ -69,12 +70,13 @@ export function identifyPackages(
   return groupByPackage(mentions).flatMap((group) => {
     const product = nameProduct(group);
     if (product === null) return [];
-    const packageBox = findPackage(product.head.box, objects)?.box;
-    const packageLines = listPackageLines(product.head, packageBox, lines);
+    const packageObject = findPackage(product.head.box, objects);
+    const packageLines = listPackageLines(product.head, packageObject?.box, lines);
     if (packageLines.some((line) => line.words.some((word) => NON_FOOD_WORDS.has(word)))) return [];
     return {
       food: generalizeVariety(product.food),
-      box: packageBox ?? getBoundingBox([...group, ...packageLines].map(({ box }) => box)),
+      box: packageObject?.box ?? getBoundingBox([...group, ...packageLines].map(({ box }) => box)),
+      objectness: packageObject?.objectness ?? 0,
       confidence: product.confidence,
       alternatives: [product.food.name, ...group.map(({ term }) => term.food.name)],
       isFromLabel: true,

@@ -53,6 +53,7 @@ export function identifyProduce(objects: readonly ObjectFinding[]): FoodCandidat
     return {
       food: requireFood(best.rule.food),
       box: object.box,
+      objectness: object.objectness,
       confidence: calibrateVote(best.vote),
       alternatives: [...runnerUpNames, ...splitList(best.rule.lookalikes)],
       isFromLabel: false,

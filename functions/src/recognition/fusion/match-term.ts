@@ -4,7 +4,7 @@ import minBy from 'lodash/minBy';
 import once from 'lodash/once';
 import range from 'lodash/range';
 import { getLabelTermsByKey, type LabelTerm } from './label-terms';
-import { isKnownWord } from './tokenize-label';
+import { isKnownWord } from './label-vocabulary';
 
 /** A term tolerates one wrong, missing or extra letter for each this many letters. */
 const LETTERS_PER_EDIT = 4;
@@ -23,12 +23,11 @@ function findClosestTerm(key: string): TermMatch | null {
     Math.max(MIN_CORRECTABLE_LENGTH, key.length - MAX_EDIT_COUNT),
     key.length + MAX_EDIT_COUNT + 1,
   );
-  const matches = lengths
-    .flatMap((length) => getTermsByLength()[length] ?? [])
-    .map((term) => ({ term, editCount: distance(key, term.key) }))
-    .filter(
-      ({ term, editCount }) => editCount <= Math.min(MAX_EDIT_COUNT, term.key.length / LETTERS_PER_EDIT),
-    );
+  const closeTerms = lengths.flatMap((length) => {
+    const maxEditCount = Math.min(MAX_EDIT_COUNT, length / LETTERS_PER_EDIT);
+    return (getTermsByLength()[length] ?? []).filter((term) => distance(key, term.key) <= maxEditCount);
+  });
+  const matches = closeTerms.map((term) => ({ term, editCount: distance(key, term.key) }));
   return minBy(matches, (match) => match.editCount) ?? null;
 }
 

@@ -1,5 +1,5 @@
 import maxBy from 'lodash/maxBy';
-import orderBy from 'lodash/orderBy';
+import sortBy from 'lodash/sortBy';
 import type { Food, FoodCategory } from '@domain/food/food';
 import { lookUpTerm } from '@domain/food/food-index';
 import { singularizeWord } from '@domain/food/inflect-word';
@@ -23,6 +23,7 @@ const PROCESSING_LEVELS: readonly (readonly FoodCategory[])[] = [
 const ROLE_CONFIDENCES = { name: 0.93, brand: 0.8, flavor: 0.4, ingredient: 0.2 };
 /** A name printed this much smaller than another is a detail, such as a serving suggestion. */
 const MIN_RELATIVE_HEIGHT = 0.35;
+const SAME_TITLE_HEIGHT_RATIO = 0.8;
 
 export interface ProductName {
   food: Food;
@@ -45,27 +46,33 @@ function getConfidence(mention: Mention): number {
   return mention.readConfidence * ROLE_CONFIDENCES[getRole(mention)];
 }
 
-/** A brand yields to a name of its own level: Tropicana apple juice is not orange juice. */
 function getProcessingRank({ term }: Mention): number {
   const level = PROCESSING_LEVELS.findIndex((categories) => categories.includes(term.food.category));
-  return term.source === 'brand' ? level - 0.5 : level;
+  // A brand yields to a name of its own level: Tropicana apple juice is not orange juice.
+  const brandPenalty = term.source === 'brand' ? 0.5 : 0;
+  // Milk and cream yield to the dairy foods that are made from them.
+  const baseDairyPenalty = isKindOf(term.food.name, 'milk') || term.food.name === 'cream' ? 0.25 : 0;
+  return level - brandPenalty - baseDairyPenalty;
+}
+
+function getHeight({ line }: Mention): number {
+  return line.geometry.height;
 }
 
 function selectHead(mentions: readonly Mention[]): Mention | undefined {
   const credible = mentions.filter((mention) => getConfidence(mention) >= LIKELY_CONFIDENCE);
-  const nameHeights = credible
-    .filter(({ term }) => term.source !== 'brand')
-    .map(({ line }) => line.geometry.height);
-  const prominent = credible.filter(
-    ({ line }) => line.geometry.height >= Math.max(0, ...nameHeights) * MIN_RELATIVE_HEIGHT,
+  if (credible.length === 0) return maxBy(mentions, getConfidence);
+
+  const nameHeight = Math.max(0, ...credible.filter(({ term }) => term.source !== 'brand').map(getHeight));
+  const prominent = credible.filter((mention) => getHeight(mention) >= nameHeight * MIN_RELATIVE_HEIGHT);
+  const topRank = Math.max(...prominent.map(getProcessingRank));
+  const mostProcessed = prominent.filter((mention) => getProcessingRank(mention) === topRank);
+  const titleHeight = Math.max(...mostProcessed.map(getHeight));
+  const title = mostProcessed.filter(
+    (mention) => getHeight(mention) >= titleHeight * SAME_TITLE_HEIGHT_RATIO,
   );
-  // Within one line, the last noun is the head of the phrase.
-  const [head] = orderBy(
-    prominent,
-    [getProcessingRank, ({ line }) => line.geometry.height, 'wordIndex'],
-    ['desc', 'desc', 'desc'],
-  );
-  return head ?? maxBy(mentions, getConfidence);
+  // The last noun is the head of an English phrase: chicken sausage is sausage.
+  return sortBy(title, ({ line }) => line.geometry.centerY, 'wordIndex').at(-1);
 }
 
 /** Joins words printed apart, such as "Almond" and "Milk", or prefers a kind, such as cheddar to cheese. */
@@ -74,7 +81,11 @@ function refineFood(head: Mention, modifier: Mention): Food | null {
   if (modifier.term.food === food || modifier.isIngredient || modifier.readConfidence < LIKELY_CONFIDENCE)
     return null;
   if (isKindOf(modifier.term.food.name, food.name)) return modifier.term.food;
-  return lookUpTerm([...modifier.term.words, ...tokenizeName(food.name)]);
+  if (getProcessingRank(modifier) > getProcessingRank(head)) return null;
+  // A drink brand implies only the last word of its food: Tropicana with "Grapefruit" is grapefruit juice.
+  const isDrinkBrand = head.term.source === 'brand' && / (juice|milk)$/.test(food.name);
+  const headWords = tokenizeName(food.name).slice(isDrinkBrand ? -1 : 0);
+  return lookUpTerm([...modifier.term.words, ...headWords]);
 }
 
 /** Names the one product that all of `mentions` are printed on. */

@@ -26,6 +26,7 @@ function ratePackage(object: ObjectFinding): number {
 export function findPackage(textBox: Box, objects: readonly ObjectFinding[]): ObjectFinding | undefined {
   const candidates = objects.filter(
     (object) =>
+      !object.isTruncated &&
       getContainment(textBox, object.box) >= 0.75 &&
       getArea(object.box) <= getArea(textBox) * MAX_PACKAGE_TO_TEXT_AREA_RATIO &&
       ratePackage(object) >= MIN_PACKAGE_RATING,

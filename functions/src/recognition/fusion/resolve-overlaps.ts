@@ -16,7 +16,9 @@ function isOnPackage(candidate: FoodCandidate, packages: readonly FoodCandidate[
 
 function contradicts(stronger: FoodCandidate, weaker: FoodCandidate): boolean {
   if (stronger.food === weaker.food) return false;
-  return getIou(stronger.box, weaker.box) >= SAME_OBJECT_IOU || getOverlap(weaker.box, stronger.box) >= 0.8;
+  // A loose box around several foods does not overrule a well-outlined object inside it.
+  const isNested = getOverlap(stronger.box, weaker.box) >= 0.8 && stronger.objectness >= weaker.objectness;
+  return isNested || getIou(stronger.box, weaker.box) >= SAME_OBJECT_IOU;
 }
 
 /** Leaves one food for each object: its label's if that is legible, and otherwise the most confident. */

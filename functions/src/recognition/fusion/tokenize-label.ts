@@ -1,46 +1,18 @@
 import minBy from 'lodash/minBy';
-import once from 'lodash/once';
 import range from 'lodash/range';
-import { GENERAL_DESCRIPTORS, MAKERS } from '@domain/food/data/descriptors';
-import { splitList } from '@domain/food/split-list';
 import { tokenizeName } from '@domain/food/tokenize-name';
-import {
-  INGREDIENT_PREFIXES,
-  INGREDIENT_SUFFIXES,
-  NON_FOOD_WORDS,
-  NON_PRODUCT_TERMS,
-  PACKAGING_WORDS,
-} from './data/label-words';
-import { getLabelTermsByKey } from './label-terms';
+import { isKnownWord, isLabelWord } from './label-vocabulary';
 
 const MIN_SEGMENT_LENGTH = 3;
 const SHORT_SEGMENTS = new Set(['of', 'in', 'no']);
-/** A known word of this length is unlikely to be an accidental prefix or suffix of another word. */
+/** A label word of this length is unlikely to be an accidental prefix or suffix of another word. */
 const MIN_AFFIX_LENGTH = 6;
 
-const getVocabulary = once(
-  (): ReadonlySet<string> =>
-    new Set([
-      ...[...getLabelTermsByKey().values()].flatMap((term) => term.words),
-      ...splitList(GENERAL_DESCRIPTORS),
-      ...splitList(MAKERS),
-      ...INGREDIENT_PREFIXES,
-      ...INGREDIENT_SUFFIXES,
-      ...NON_FOOD_WORDS,
-      ...NON_PRODUCT_TERMS,
-      ...PACKAGING_WORDS,
-    ]),
-);
-
-export function isKnownWord(word: string): boolean {
-  return getVocabulary().has(word);
-}
-
 function isSegment(text: string): boolean {
-  return text.length >= MIN_SEGMENT_LENGTH ? isKnownWord(text) : SHORT_SEGMENTS.has(text);
+  return text.length >= MIN_SEGMENT_LENGTH ? isLabelWord(text) : SHORT_SEGMENTS.has(text);
 }
 
-/** Returns the fewest known words that spell `token` exactly, or undefined when there are none. */
+/** Returns the fewest label words that spell `token` exactly, or undefined when there are none. */
 function segmentToken(token: string): string[] | undefined {
   const segmentationsByLength = new Map<number, string[] | undefined>([[0, []]]);
   for (const end of range(1, token.length + 1)) {
@@ -60,10 +32,15 @@ function segmentToken(token: string): string[] | undefined {
 /** Splits the longest known prefix or suffix from `token`, or returns undefined when it has none. */
 function splitAffix(token: string): string[] | undefined {
   for (let length = token.length - MIN_SEGMENT_LENGTH; length >= MIN_AFFIX_LENGTH; length -= 1) {
-    if (isKnownWord(token.slice(-length))) return [token.slice(0, -length), token.slice(-length)];
-    if (isKnownWord(token.slice(0, length))) return [token.slice(0, length), token.slice(length)];
+    if (isLabelWord(token.slice(-length))) return [token.slice(0, -length), token.slice(-length)];
+    if (isLabelWord(token.slice(0, length))) return [token.slice(0, length), token.slice(length)];
   }
   return undefined;
+}
+
+function splitToken(token: string): string[] {
+  if (isKnownWord(token)) return [token];
+  return segmentToken(token) ?? splitAffix(token) ?? [token];
 }
 
 /** Splits a line of OCR output into folded words, restoring the spaces that OCR dropped. */
@@ -73,5 +50,5 @@ export function tokenizeLabel(text: string): string[] {
     .replace(/(?<=[a-z]{2})(?=[A-Z])/g, ' ')
     .replace(/\d+/g, ' $& ')
     .replace(/[^\p{Script=Latin}\d&'’]/gu, ' ');
-  return tokenizeName(spacedText).flatMap((token) => segmentToken(token) ?? splitAffix(token) ?? [token]);
+  return tokenizeName(spacedText).flatMap(splitToken);
 }

@@ -13,7 +13,7 @@ const OVERVIEW_LONG_EDGE = 1152;
 const ZOOM_LONG_EDGE = 1920;
 const MAX_UPSCALE_FACTOR = 3;
 
-const MAX_LINES_PER_PASS = 60;
+const MAX_LINES_PER_PASS = 80;
 const MIN_LINE_HEIGHT = 7;
 const MIN_LINE_ASPECT_RATIO = 1.2;
 /** A longer line is a sentence of small print, which is slow to read and never a product name. */
@@ -65,10 +65,8 @@ export async function runFinder({ image, deadline }: FinderTask): Promise<TextFi
   const overviewFindings = await readLines(overviewLines, deadline);
 
   const zoomedLines: TextLine[] = [];
-  for (const tile of selectZoomTiles(
-    image,
-    overviewLines.map((line) => line.box),
-  )) {
+  const textBoxes = overviewLines.filter(hasReadableShape).map((line) => line.box);
+  for (const tile of selectZoomTiles(image, textBoxes)) {
     if (Date.now() > deadline) break;
     zoomedLines.push(...(await detectLines(detector, image, tile, Math.min(ZOOM_LONG_EDGE, maxLongEdge))));
   }

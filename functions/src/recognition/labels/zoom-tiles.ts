@@ -6,7 +6,7 @@ import { listTiles } from '../tiles';
 
 const TILE_SCALE = 0.35;
 const CANDIDATE_OVERLAP = 0.75;
-const MAX_TILE_COUNT = 4;
+const MAX_TILE_COUNT = 5;
 
 /** The margin keeps the rest of a partly detected word, and the neighboring lines, inside the tile. */
 function isCovered(lineBox: Box, tile: Box): boolean {

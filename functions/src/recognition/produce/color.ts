@@ -12,7 +12,12 @@ const MINKOWSKI_NORM = 6;
 /** A dimmer illuminant is brightened to this level, out of 255. */
 const MIN_ILLUMINANT_LEVEL = 190;
 /** Limits the correction, so that a close-up of one colorful food is not turned gray. */
-const MAX_GAIN_RATIO = 1.4;
+const MAX_GAIN_RATIO = 1.6;
+
+/** Subtracting all of the darkest level would oversaturate a crop that has no shadows. */
+const BLACK_LEVEL_RATIO = 0.7;
+const WHITE_LEVEL = 250;
+const MIN_LEVEL_RANGE = 60;
 
 /** Returns the red, green and blue values on a regular grid inside `box`. */
 function sampleChannels({ data, width, height }: RgbImage, box: Box): number[][] {
@@ -21,6 +26,10 @@ function sampleChannels({ data, width, height }: RgbImage, box: Box): number[][]
   const columns = steps.map((step) => Math.floor((box.x + step * box.width) * width));
   const offsets = rows.flatMap((row) => columns.map((column) => (row * width + column) * CHANNEL_COUNT));
   return range(CHANNEL_COUNT).map((channel) => offsets.map((offset) => data[offset + channel] ?? 0));
+}
+
+function getQuantile(sortedLevels: Uint8Array, fraction: number): number {
+  return sortedLevels[Math.floor(sortedLevels.length * fraction)] ?? 0;
 }
 
 /** Removes the color cast and the dimness of a fridge lamp. */
@@ -34,10 +43,18 @@ export function balanceColors(image: RgbImage): Promise<RgbImage> {
   return transformImage(image, (pipeline) => pipeline.linear(gains, [0, 0, 0]));
 }
 
+/** Stretches the levels of `crop` to nearly the full range, which reveals an object in shadow. */
+export function stretchContrast(crop: RgbImage): Promise<RgbImage> {
+  const levels = Uint8Array.from(sampleChannels(crop, WHOLE_PHOTO).flat()).sort();
+  const blackLevel = getQuantile(levels, 0.01) * BLACK_LEVEL_RATIO;
+  const gain = WHITE_LEVEL / Math.max(MIN_LEVEL_RANGE, getQuantile(levels, 0.97) - blackLevel);
+  return transformImage(crop, (pipeline) => pipeline.linear(gain, -blackLevel * gain));
+}
+
 /** Returns the median color of the middle of `box`. */
 export function measureColor(image: RgbImage, box: Box): HsvColor {
-  const [red = 0, green = 0, blue = 0] = sampleChannels(image, expandBox(box, -0.25)).map(
-    (values) => Uint8Array.from(values).sort()[values.length / 2],
+  const [red = 0, green = 0, blue = 0] = sampleChannels(image, expandBox(box, -0.25)).map((values) =>
+    getQuantile(Uint8Array.from(values).sort(), 0.5),
   );
   const maximum = Math.max(red, green, blue);
   const hueRadians = Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue);

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import chunk from 'lodash/chunk';
 import mapValues from 'lodash/mapValues';
 import meanBy from 'lodash/meanBy';
 import once from 'lodash/once';
@@ -10,14 +11,14 @@ import type { FinderTask, ObjectFinding, RgbImage } from '../finder';
 import { LABELER_FILE_NAME, LOCALIZER_FILE_NAME } from '../model-files';
 import { createOnnxSession } from '../onnx-session';
 import { balanceColors, measureColor } from './color';
-import { type ClassScores, LABELER_CLASS_INDEXES } from './labeler-classes';
+import type { ClassScores } from './labeler-classes';
 import { LABELER_INPUT_SIZE, loadLabeler } from './load-labeler';
-import { proposeObjects } from './propose-objects';
+import { type Proposal, proposeObjects } from './propose-objects';
 
-/** The labeler's errors change with the framing, so a likely food is also labeled zoomed out and in. */
-const EXTRA_VIEW_MARGINS = [0.15, -0.12];
-const MIN_EXTRA_VIEW_SCORE = 0.25;
-const MAX_EXTRA_VIEW_OBJECT_COUNT = 28;
+const MIN_SECOND_VIEW_SCORE = 0.25;
+const SECOND_VIEW_MARGIN = 0.06;
+/** The crops of a batch are prepared on the thread pool while this thread runs the labeler. */
+const BATCH_SIZE = 8;
 
 const getModels = once(async () => {
   const { modelsDirectory } = Piscina.workerData;
@@ -27,40 +28,38 @@ const getModels = once(async () => {
   };
 });
 
-async function labelBox(image: RgbImage, box: Box): Promise<ClassScores> {
-  const { labeler } = await getModels();
-  return labeler(await cropImage(image, box, LABELER_INPUT_SIZE));
+/** The labeler's errors change with framing and lighting, so a different view gives a second opinion. */
+async function createSecondView(image: RgbImage, box: Box): Promise<RgbImage> {
+  const crop = await cropImage(image, expandBox(box, SECOND_VIEW_MARGIN), LABELER_INPUT_SIZE);
+  return transformImage(await stretchContrast(crop), (pipeline) => pipeline.flop());
 }
 
-function averageScores(views: ClassScores[]): ClassScores {
-  return mapValues(LABELER_CLASS_INDEXES, (_, labelerClass) => meanBy(views, labelerClass));
+async function classifyBox(image: RgbImage, box: Box): Promise<ClassScores> {
+  const { labeler } = await getModels();
+  const firstScores = await labeler(await cropImage(image, box, LABELER_INPUT_SIZE));
+  if (firstScores.food + firstScores.drink < MIN_SECOND_VIEW_SCORE) return firstScores;
+  const secondScores = await labeler(await createSecondView(image, box));
+  return mapValues(firstScores, (_, labelerClass) => meanBy([firstScores, secondScores], labelerClass));
+}
+
+async function createFinding(image: RgbImage, proposal: Proposal): Promise<ObjectFinding> {
+  const classScores = await classifyBox(image, proposal.box);
+  return { kind: 'object', ...proposal, classScores, color: measureColor(image, proposal.box) };
 }
 
 /** The Produce finder: locates objects and classifies each by its appearance. */
-export async function runFinder(task: FinderTask): Promise<ObjectFinding[]> {
+export async function runFinder({ image, deadline }: FinderTask): Promise<ObjectFinding[]> {
   const { localizer } = await getModels();
-  const [proposals, image] = await Promise.all([proposeObjects(localizer, task), balanceColors(task.image)]);
+  if (Date.now() > deadline) return [];
+  const [proposals, balancedImage] = await Promise.all([
+    proposeObjects(localizer, image),
+    balanceColors(image),
+  ]);
 
   const findings: ObjectFinding[] = [];
-  let extraViewObjectCount = 0;
-  for (const { box, objectness } of proposals) {
-    if (Date.now() > task.deadline) break;
-    const firstView = await labelBox(image, box);
-    const views = [firstView];
-    const isLikelyFood = firstView.food + firstView.drink >= MIN_EXTRA_VIEW_SCORE;
-    if (isLikelyFood && extraViewObjectCount < MAX_EXTRA_VIEW_OBJECT_COUNT) {
-      extraViewObjectCount += 1;
-      views.push(
-        ...(await Promise.all(EXTRA_VIEW_MARGINS.map((margin) => labelBox(image, expandBox(box, margin))))),
-      );
-    }
-    findings.push({
-      kind: 'object',
-      box,
-      objectness,
-      classScores: averageScores(views),
-      color: measureColor(image, box),
-    });
+  for (const batch of chunk(proposals, BATCH_SIZE)) {
+    if (Date.now() > deadline) break;
+    findings.push(...(await Promise.all(batch.map((proposal) => createFinding(balancedImage, proposal)))));
   }
   return findings;
 }

@@ -354,8 +354,8 @@ export const SNACK_AND_PREPARED_GROUPS: readonly FoodGroup[] = [
         },
       },
       lasagna: { picture: 'spaghetti' },
-      'mac and cheese': {
-        aliases: 'macaroni and cheese, macaroni cheese',
+      'macaroni and cheese': {
+        aliases: 'mac and cheese, macaroni cheese',
         picture: 'spaghetti',
         contains: ['gluten', 'dairy', 'egg'],
       },

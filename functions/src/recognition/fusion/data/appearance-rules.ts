@@ -13,6 +13,8 @@ export interface AppearanceRule {
   lookalikes?: string;
 }
 
+/** Too low to list a detection. It yields only a guess for an unnamed object. */
+const GUESS_RELIABILITY = 0.15;
 const LOW_RELIABILITY = 0.35;
 const MEDIUM_RELIABILITY = 0.6;
 
@@ -26,6 +28,22 @@ function isOrangeOrYellow({ hue, saturation }: HsvColor): boolean {
 
 function isDarkBlue({ hue, value }: HsvColor): boolean {
   return hue >= 190 && hue < 260 && value < 0.5;
+}
+
+function isNearlyBlack(color: HsvColor): boolean {
+  return color.value < 0.22 && (color.hue >= 240 || color.hue < 20);
+}
+
+function isRed({ hue, saturation }: HsvColor): boolean {
+  return (hue >= 345 || hue < 15) && saturation >= 0.7;
+}
+
+function isWhite({ saturation, value }: HsvColor): boolean {
+  return saturation < 0.3 && value >= 0.6;
+}
+
+function isTanOrPink({ hue, saturation }: HsvColor): boolean {
+  return (hue >= 300 || hue < 40) && saturation >= 0.3 && saturation < 0.6;
 }
 
 export const APPEARANCE_RULES: readonly AppearanceRule[] = [
@@ -60,7 +78,7 @@ export const APPEARANCE_RULES: readonly AppearanceRule[] = [
   { food: 'croissant', labelerClass: 'croissant', reliability: MEDIUM_RELIABILITY },
   { food: 'cucumber', labelerClass: 'cucumber', lookalikes: 'zucchini' },
   { food: 'doughnut', labelerClass: 'doughnut', reliability: MEDIUM_RELIABILITY },
-  { food: 'egg', labelerClass: 'egg' },
+  { food: 'egg', labelerClass: 'egg', hasColor: ({ saturation }) => saturation < 0.75 },
   {
     food: 'fig',
     labelerClass: 'commonFig',
@@ -94,7 +112,13 @@ export const APPEARANCE_RULES: readonly AppearanceRule[] = [
   { food: 'orange', labelerClass: 'orange', lookalikes: 'mandarin, lemon' },
   { food: 'orange juice', labelerClass: 'juice', hasColor: isOrangeOrYellow, lookalikes: 'apple juice' },
   { food: 'pasta', labelerClass: 'pasta' },
-  { food: 'peach', labelerClass: 'peach', reliability: MEDIUM_RELIABILITY, lookalikes: 'nectarine, plum' },
+  {
+    food: 'peach',
+    labelerClass: 'peach',
+    hasColor: (color) => !isRed(color),
+    reliability: MEDIUM_RELIABILITY,
+    lookalikes: 'nectarine, plum',
+  },
   { food: 'pear', labelerClass: 'pear', reliability: MEDIUM_RELIABILITY, lookalikes: 'avocado' },
   { food: 'pineapple', labelerClass: 'pineapple' },
   { food: 'pizza', labelerClass: 'pizza' },
@@ -119,4 +143,20 @@ export const APPEARANCE_RULES: readonly AppearanceRule[] = [
     lookalikes: 'olive oil, vinegar',
   },
   { food: 'zucchini', labelerClass: 'zucchini', lookalikes: 'cucumber' },
+  // The labeler knows these only as a vegetable, and the color narrows that down.
+  { food: 'eggplant', labelerClass: 'vegetable', hasColor: isNearlyBlack, lookalikes: 'avocado, beet' },
+  {
+    food: 'garlic',
+    labelerClass: 'vegetable',
+    hasColor: isWhite,
+    reliability: GUESS_RELIABILITY,
+    lookalikes: 'cauliflower, onion',
+  },
+  {
+    food: 'onion',
+    labelerClass: 'vegetable',
+    hasColor: isTanOrPink,
+    reliability: GUESS_RELIABILITY,
+    lookalikes: 'shallot, ginger',
+  },
 ];

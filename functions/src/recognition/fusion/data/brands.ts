@@ -3,11 +3,11 @@
  * they are not synonyms of the food: most of these makers sell other products too.
  */
 export const BRANDS_BY_FOOD: Record<string, string> = {
-  milk: 'fairlife, dairypure, cravendale, milkfat, a2 milk, natrel, parmalat, horizon organic, darigold, prairie farms, semi skimmed, homogenized',
+  milk: 'fairlife, dairypure, cravendale, milkfat, a2 milk, natrel, parmalat, horizon organic, darigold, prairie farms, semi skimmed, homogenized, 2% reduced fat, 1% lowfat, vitamin a & d, vitamins a & d',
   'chocolate milk': 'trumoo, yoo-hoo',
-  'almond milk': 'califia',
-  'oat milk': 'planet oat, minor figures',
-  'plant milk': 'alpro',
+  'almond milk': 'califia, unsweetened almond, almond unsweetened, almond beverage',
+  'oat milk': 'planet oat, minor figures, oat beverage',
+  'plant milk': 'alpro, silk',
   'coffee creamer': 'international delight, nutpods',
   'condensed milk': 'eagle brand',
   yogurt:
@@ -24,6 +24,10 @@ export const BRANDS_BY_FOOD: Record<string, string> = {
   'ice cream':
     "edy's, dreyer's, breyers, blue bell, talenti, halo top, blue bunny, turkey hill, klondike, carte d'or, slow churned, häagen",
   tofu: 'nasoya, house foods, extra firm',
+  ketchup: 'heinz',
+  'baked bean': 'heinz baked, heinz beans, beanz',
+  garlic: 'minced garlic, peeled garlic',
+  corn: 'whole kernel',
   mayonnaise: "duke's",
   mustard: "french's, gulden's, plochman's",
   'hot sauce': "tapatío, valentina, texas pete, redhot, el yucateco, nando's, encona",
@@ -34,7 +38,7 @@ export const BRANDS_BY_FOOD: Record<string, string> = {
   'soy sauce': 'pearl river bridge, yamasa, san-j',
   'fish sauce': 'red boat',
   'pasta sauce': 'classico, loyd grossman, meat sauce',
-  'curry sauce': "simmer sauce, patak's, sharwood's",
+  'curry sauce': "simmer sauce, vindaloo, korma, jalfrezi, rogan josh, patak's, sharwood's",
   'curry paste': 'mae ploy, maesri',
   salsa: 'herdez, picante sauce',
   pickle: "vlasic, claussen, mt olive, grillo's, bubbies, kosher dill, dill spears, bread & butter",
@@ -50,10 +54,11 @@ export const BRANDS_BY_FOOD: Record<string, string> = {
   sugar: 'domino, tate & lyle, silver spoon, pure cane',
   'baking powder': 'clabber girl, rumford, calumet',
   yeast: "fleischmann's",
-  rice: "rice-a-roni, uncle ben's, ben's original, mahatma, lundberg, nishiki, daawat, india gate, sunrice",
-  pasta: "ronzoni, garofalo, rummo, mueller's, creamette, panzani, banza, la molisana",
+  rice: "rice-a-roni, yellow rice, zatarain's, uncle ben's, ben's original, mahatma, lundberg, nishiki, daawat, india gate, sunrice",
+  pasta:
+    "ronzoni, garofalo, rummo, mueller's, creamette, panzani, banza, la molisana, macaroni product, enriched macaroni",
   'instant noodle': 'maruchan, nissin, nongshim, samyang, buldak',
-  'mac and cheese': 'goodles, kraft dinner, shells & cheese, shells & white cheddar',
+  'macaroni and cheese': 'goodles, kraft dinner, shells & cheese, shells & white cheddar',
   oat: 'quaker',
   cereal:
     "kellogg's, special k, froot loops, lucky charms, cap'n crunch, raisin bran, chex, honey bunches, toast crunch, mini-wheats, grape-nuts, kashi, wheaties, cocoa puffs, apple jacks, fruity pebbles, crunchy nut",
@@ -62,7 +67,7 @@ export const BRANDS_BY_FOOD: Record<string, string> = {
   soup: 'progresso, baxters',
   stock: 'swanson, college inn, better than bouillon',
   bean: "bush's",
-  tuna: 'chicken of the sea, john west, rio mare, chunk light',
+  tuna: 'chicken of the sea, john west, rio mare, chunk light, albacore, white tuna',
   'canned tomato':
     'muir glen, red gold, cirio, diced tomatoes, crushed tomatoes, peeled tomatoes, chopped tomatoes',
   sausage: 'johnsonville, jimmy dean, aidells',
