@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { useTimerAlerts } from '@presentation/app/cook/timers/use-timer-alerts';
 import { KitchenScreen } from '@presentation/app/kitchen';
 import { MealsScreen } from '@presentation/app/meals';
 import { PlanScreen } from '@presentation/app/plan';
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator(): ReactElement {
   const { isWide } = useLayout();
+  useTimerAlerts();
   return (
     <Tab.Navigator
       backBehavior="history"
