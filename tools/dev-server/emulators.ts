@@ -65,7 +65,12 @@ export async function runWithEmulators(
   // Detached, so that Ctrl-C reaches only this process and the CLI receives exactly one SIGINT.
   const child = spawn('firebase', prepareArguments(options), {
     detached: true,
-    env: { ...process.env, RUMMAGE_MODELS_DIR: resolveModelsDirectory() },
+    env: {
+      ...process.env,
+      // In seconds. On a busy computer the default of 10 leaves the emulator running without functions.
+      FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+      RUMMAGE_MODELS_DIR: resolveModelsDirectory(),
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const emulators = createServerProcess(child);
