@@ -111,6 +111,7 @@ export class Replica {
     const collections = uniq(serverRows.filter((row) => row.deleted).map((row) => row.collection));
     const evictedRows = collections.flatMap((collection) => this.serverCopy.evictTombstones(collection));
     if (serverRows.length > 0) {
+      this.state = { ...this.state, rowCount: this.serverCopy.countRows() };
       const records = this.outbox.takeChangedRecords();
       this.store.saveCheckpoint({ serverRows, evictedRows, records, state: this.state });
     }

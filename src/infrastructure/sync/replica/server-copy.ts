@@ -19,6 +19,10 @@ export class ServerCopy {
     return this.rows.get(getRowKey(reference));
   }
 
+  countRows(): number {
+    return this.rows.size;
+  }
+
   /** Keeps whichever version the server stored last, and returns it. */
   mergeRow(incoming: ServerRow): ServerRow {
     const known = this.getRow(incoming);

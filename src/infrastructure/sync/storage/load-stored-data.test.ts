@@ -72,6 +72,14 @@ it('loses no row to a corrupt sync state', async () => {
   expect(getNames()).toEqual(['egg', 'milk', 'rice']);
 });
 
+it('fetches the rows again when the storage was cleared while the app was running', async () => {
+  await setAppOnline(app, true);
+  app.storage.entries.clear();
+  await waitForCursors();
+  app = await relaunchApp(server, app);
+  expect(getNames()).toEqual(['egg', 'milk', 'rice']);
+});
+
 describe('unreadable storage', () => {
   beforeEach(async () => {
     app.storage.isReadable = false;

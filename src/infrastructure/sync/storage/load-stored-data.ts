@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import mapValues from 'lodash/mapValues';
 import type { CollectionName } from '@domain/household/collections';
 import type { SyncProblem } from '@domain/household/household-repository';
 import type { ServerRow } from '../row-version';
@@ -26,14 +27,14 @@ async function readEntries(storage: DeviceStorage, format: StorageFormat): Promi
   return entries;
 }
 
-/** Reads one user's store. A corrupt entry is reported and removed, and its collection is fetched again. */
+/** Reads one user's store. A corrupt entry is reported and removed. If a row is lost, all are fetched again. */
 export async function loadStoredData(
   storage: DeviceStorage,
   format: StorageFormat,
   reportProblem: (problem: SyncProblem) => void,
 ): Promise<StoredData> {
   const data: StoredData = {
-    state: { cursors: {}, clockOffsetMs: null, scanUsage: null },
+    state: { cursors: {}, rowCount: 0, clockOffsetMs: null, scanUsage: null },
     serverRows: [],
     records: [],
   };
@@ -45,9 +46,11 @@ export async function loadStoredData(
       else if (entry.type === 'journal') data.records.push(entry.record);
       else corruptKeys.set(entry.key, entry.collection);
     }
-    for (const collection of new Set(corruptKeys.values())) {
+    for (const collection of new Set(corruptKeys.values()))
       reportProblem({ type: 'corrupt-row', collection });
-      if (collection && collection in data.state.cursors) data.state.cursors[collection] = 0;
+    const rowCount = data.serverRows.length;
+    if (corruptKeys.size > 0 || rowCount < data.state.rowCount) {
+      data.state = { ...data.state, rowCount, cursors: mapValues(data.state.cursors, () => 0) };
     }
     if (corruptKeys.size > 0) {
       // The cursors are reset first, so that a kill between these two steps cannot lose a row.

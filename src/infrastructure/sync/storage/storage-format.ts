@@ -22,6 +22,8 @@ const writesSchema = z.array(versionSchema.extend({ collection: z.enum(COLLECTIO
 const syncStateSchema = z.object({
   /** A collection has no cursor until it has been received once. */
   cursors: z.partialRecord(z.enum(COLLECTION_NAMES), z.int().nonnegative()),
+  /** The number of stored rows that the cursors assume, tombstones included. */
+  rowCount: z.int().nonnegative(),
   /** Server time minus device time. Null until it has been measured. */
   clockOffsetMs: z.int().nullable(),
   scanUsage: scanUsageSchema.nullable(),
