@@ -14,6 +14,7 @@ import { useSubmitReview } from './use-submit-review';
 export function ReviewScreen({ navigation }: StackScreenProps<'Review'>): ReactElement {
   const { review } = useSession();
   const session = useStore(review.draft);
+  const photoCount = useStore(review.photos).length;
   const hasEdits = session !== null && session.isEdited && session.rows.length > 0;
   const allowLeaving = useDiscardGuard(hasEdits, {
     message: strings.review.discardMessage,
@@ -24,7 +25,8 @@ export function ReviewScreen({ navigation }: StackScreenProps<'Review'>): ReactE
     navigation.popTo('Tabs', { screen: 'Kitchen' });
   });
 
-  if (session) return <ReviewEditor session={session} onSubmit={submitReview} />;
+  // The key starts the view afresh, on the newest photo, when another photo joins.
+  if (session) return <ReviewEditor key={photoCount} session={session} onSubmit={submitReview} />;
   return (
     <Screen header={<StackHeader title={strings.screenTitles.Review} dismissal="close" />}>
       <EmptyState picture="camera" title={strings.review.noDraftTitle}>

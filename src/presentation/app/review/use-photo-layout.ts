@@ -3,8 +3,10 @@ import { Keyboard, useWindowDimensions, type ViewStyle } from 'react-native';
 import type { Unsubscribe } from '@core/unsubscribe';
 import { useLayout } from '@presentation/base/hooks/use-layout';
 import { SPACE } from '@presentation/base/theme/tokens';
+import { fitSize, type Size } from './photo/photo-geometry';
 
-const PHOTO_HEIGHT_RATIO = 0.3;
+const MAX_PHOTO_HEIGHT_RATIO = 0.34;
+const MIN_PHOTO_HEIGHT = 160;
 // Below this, a pinned photo would leave too little room for the rows.
 const MIN_HEIGHT_FOR_PINNING = 640;
 
@@ -17,9 +19,13 @@ function observeKeyboard(listener: () => void): Unsubscribe {
 }
 
 /** The photo stays in view beside or above the rows where there is room, and otherwise scrolls with them. */
-export function usePhotoLayout(): { isPinned: boolean; photoStyle: ViewStyle; bodyStyle: ViewStyle } {
+export function usePhotoLayout(photo: Size | undefined): {
+  isPinned: boolean;
+  photoStyle: ViewStyle;
+  bodyStyle: ViewStyle;
+} {
   const { isWide } = useLayout();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useSyncExternalStore(observeKeyboard, () => Keyboard.isVisible());
 
   if (isWide) {
@@ -29,11 +35,12 @@ export function usePhotoLayout(): { isPinned: boolean; photoStyle: ViewStyle; bo
       bodyStyle: { flex: 1, flexDirection: 'row' },
     };
   }
+  const bounds = { width: width - 2 * SPACE.lg, height: height * MAX_PHOTO_HEIGHT_RATIO };
   const isPinned = !isKeyboardVisible && height / fontScale >= MIN_HEIGHT_FOR_PINNING;
   return {
     isPinned,
     photoStyle: {
-      height: height * PHOTO_HEIGHT_RATIO,
+      height: Math.max(MIN_PHOTO_HEIGHT, fitSize(photo ?? bounds, bounds).height),
       marginHorizontal: isPinned ? SPACE.lg : 0,
       marginBottom: SPACE.xs,
     },

@@ -20,12 +20,6 @@ export function usePhotoSelection(): PhotoSelection {
   const [selectedRowId, setSelectedRowId] = useState<string | null>(null);
   const [photoId, setPhotoId] = useState(newestPhotoId);
 
-  const [seenPhotoId, setSeenPhotoId] = useState(newestPhotoId);
-  if (seenPhotoId !== newestPhotoId) {
-    setSeenPhotoId(newestPhotoId);
-    setPhotoId(newestPhotoId);
-  }
-
   const selectRow = useCallback((row: ReviewRow | null) => {
     setSelectedRowId(row?.id ?? null);
     const photoIds = row?.regions.map((region) => region.photoId) ?? [];

@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   strikethrough: { textDecorationLine: 'line-through' },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
-  trailing: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.sm },
+  trailing: { flexDirection: 'row', alignItems: 'center', paddingLeft: 2, paddingRight: 6 },
 });

@@ -56,7 +56,7 @@ export const DetectionRow = memo(function DetectionRow({
   const name = formatFoodName(row.name);
   const badge = getRowBadge(row);
   const caption = formatCaption(row, mergeText);
-  const hasAlternatives = (isUnsureRow(row) && !row.kept) || (isSelected && row.confidence !== null);
+  const hasAlternatives = (isUnsureRow(row) && !row.kept) || (isSelected && row.alternatives.length > 0);
   const removeRow = useCallback(() => actions.removeRow(row), [actions, row]);
   const stepper = (
     <AmountStepper
