@@ -82,6 +82,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Playwright requires a destructuring pattern as a fixture's first parameter, even an empty one.
+    files: ['test/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+  {
     // Code that runs on a phone. The browser tests cannot show that it lacks these features there.
     files: ['index.ts', 'src/**/*.{ts,tsx}', 'dev/*.{ts,tsx}'],
     ignores: [...TEST_FILES, '**/*.web.{ts,tsx}'],

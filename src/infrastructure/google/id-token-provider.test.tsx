@@ -1,14 +1,11 @@
 import { createHash } from 'node:crypto';
 import { exchangeCodeAsync, TokenError } from 'expo-auth-session';
-import { maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
-import { createGoogleIdTokenProvider as createPhoneProvider } from './id-token-provider';
-import { createGoogleIdTokenProvider as createWebProvider } from './id-token-provider.web';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { getAuthUrlParameters, mockRedirect } from './__fixtures__/auth-session';
+import { createGoogleIdTokenProvider } from './id-token-provider';
 
 jest.mock('expo-application', () => ({ applicationId: 'app.rummage' }));
-jest.mock('expo-web-browser', () => ({
-  openAuthSessionAsync: jest.fn(),
-  maybeCompleteAuthSession: jest.fn(),
-}));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-auth-session', () => ({
   ...jest.requireActual('expo-auth-session'),
   exchangeCodeAsync: jest.fn(),
@@ -27,21 +24,8 @@ jest.mock('expo-crypto', () => {
 
 const settings = { clientId: 'client-id' };
 
-/** Makes the browser session end in a redirect that carries `parameters` and the request's state. */
-function mockRedirect(parameters) {
-  openAuthSessionAsync.mockImplementation(async (authUrl, redirectUri) => {
-    const state = new URL(authUrl).searchParams.get('state');
-    return { type: 'success', url: `${redirectUri}?${new URLSearchParams({ state, ...parameters })}` };
-  });
-}
-
-function getAuthUrlParameters() {
-  const [authUrl] = openAuthSessionAsync.mock.lastCall;
-  return Object.fromEntries(new URL(authUrl).searchParams);
-}
-
 describe('the phone provider', () => {
-  const provider = createPhoneProvider(settings);
+  const provider = createGoogleIdTokenProvider(settings);
 
   beforeEach(() => {
     mockRedirect({ code: 'auth-code' });
@@ -96,31 +80,5 @@ describe('the phone provider', () => {
   it('reports a browser that fails to open as unavailable', async () => {
     openAuthSessionAsync.mockRejectedValue(new Error('No matching browser activity found'));
     expect(await provider.requestIdToken()).toEqual({ ok: false, failure: 'unavailable' });
-  });
-});
-
-describe('the web provider', () => {
-  beforeEach(() => {
-    window.location = { origin: 'https://rummage.example' };
-    mockRedirect({ id_token: 'id-token' });
-  });
-
-  it('returns the ID token of the redirect', async () => {
-    expect(await createWebProvider(settings).requestIdToken()).toEqual({ ok: true, value: 'id-token' });
-  });
-
-  it('requests an ID token with a nonce that redirects to the origin', async () => {
-    await createWebProvider(settings).requestIdToken();
-    expect(getAuthUrlParameters()).toMatchObject({
-      nonce: 'random-uuid',
-      redirect_uri: 'https://rummage.example',
-      response_type: 'id_token',
-    });
-  });
-
-  it('completes a pending session when the app loads in the popup', () => {
-    maybeCompleteAuthSession.mockClear();
-    createWebProvider(settings);
-    expect(maybeCompleteAuthSession).toHaveBeenCalledTimes(1);
   });
 });
