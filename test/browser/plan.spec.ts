@@ -102,7 +102,7 @@ test.describe('on a Thursday', () => {
     await openApp({ rows: twoDinnerRows, path: '/plan' });
     await getDinnerSlot(page, 'Thursday').click();
     await getButton(page, 'Add to plan').click();
-    await page.getByRole('dialog').getByRole('button', { name: 'Friday dinner, Jul 17: Ragu' }).click();
+    await getButton(page, 'Fri 17, Tomorrow: Ragu').click();
     await getButton(page, 'Replace').click();
     await getButton(page, 'Back').click();
 
@@ -119,7 +119,7 @@ test.describe('on a Thursday', () => {
     await expect(page.getByText('Nothing more to add')).toBeVisible();
     await getButton(page, 'Open shopping list').click();
 
-    await expect(getButton(page, /^Edit Ground beef/)).toHaveAccessibleName('Edit Ground beef, 1 kg, Chili');
+    await expect(getButton(page, /^Edit Ground beef/)).toHaveAccessibleName('Edit Ground beef, Chili, 1 kg');
   });
 
   test('the missing items of past meals are excluded in one tap', async ({ page, openApp, user }) => {
@@ -151,7 +151,7 @@ test.describe('on a Thursday', () => {
     await getButton(page, 'Update list').click();
     await openShoppingTab(page);
 
-    await expect(getButton(page, 'Edit Tomato, 200 g, Pizza')).toBeVisible();
+    await expect(getButton(page, 'Edit Tomato, Pizza, 200 g')).toBeVisible();
   });
 
   test('a synced entry whose recipe is absent opens as a note', async ({ page, openApp, user }) => {
@@ -175,7 +175,7 @@ for (const { timezoneId, time } of [
       await page.clock.setSystemTime(time);
       await openApp({ rows: baseRows, path: `/recipes/${ragu.id}` });
       await getButton(page, 'Add to plan').click();
-      await page.getByLabel('Another date').fill('2026-07-19');
+      await page.getByLabel('Pick any date').fill('2026-07-19');
       await getButton(page, 'Add to Sunday dinner, Jul 19').click();
 
       await expect.poll(() => readRows(user.uid, 'plan')).toMatchObject([{ date: '2026-07-19' }]);

@@ -33,7 +33,7 @@ test('a typed amount is added to the existing row of its food', async ({ page, o
   await page.getByRole('textbox', { name: 'Add an item' }).fill('milk 0,5 l');
   await page.keyboard.press('Enter');
 
-  await expect(getButton(page, /^Edit Milk/)).toHaveAccessibleName('Edit Milk, 700 ml, Pancakes');
+  await expect(getButton(page, /^Edit Milk/)).toHaveAccessibleName('Edit Milk, Pancakes, 700 ml');
 });
 
 test('rapid taps check the rows at their original positions', async ({ page, openApp, user }) => {
@@ -105,7 +105,7 @@ test("an edited amount replaces the row's total", async ({ page, openApp }) => {
   await page.getByRole('radio', { name: 'L', exact: true }).click();
   await getButton(page, 'Save').click();
 
-  await expect(getButton(page, 'Edit Milk, 0.5 L, Pancakes')).toBeVisible();
+  await expect(getButton(page, 'Edit Milk, Pancakes, 0.5 L')).toBeVisible();
 });
 
 test("a row's sheet opens the recipe that needs it", async ({ page, openApp }) => {

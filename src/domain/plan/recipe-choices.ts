@@ -3,6 +3,7 @@ import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 import type { HouseholdRows } from '@domain/household/collections';
 import type { MealSlot, Recipe } from '@domain/recipe/recipe';
+import { listFavoriteRecipes, listOwnRecipes } from '@domain/recipe/recipe-library';
 
 interface RecipeChoiceGroup {
   category: 'favorites' | 'own' | 'suggestions' | 'previous';
@@ -20,18 +21,18 @@ export function groupRecipeChoices(
   suggestions: readonly Recipe[],
   slot: MealSlot,
 ): RecipeChoiceGroup[] {
-  const favoriteIds = new Set(favorites.map(({ recipeId }) => recipeId));
-  const newestFirst = orderBy(recipes, 'createdAt', 'desc');
-  const [favoriteRecipes, otherRecipes] = partition(newestFirst, ({ id }) => favoriteIds.has(id));
-  const [ownRecipes, storedSuggestions] = partition(otherRecipes, ({ origin }) => origin === 'own');
+  const favoriteRecipes = listFavoriteRecipes(recipes, favorites);
+  const ownRecipes = differenceBy(listOwnRecipes(recipes), favoriteRecipes, 'id');
   // A suggested own recipe is a copy, and planning it would restore the recipe if it has been deleted since.
-  const recentSuggestions = suggestions.filter(({ id, origin }) => origin !== 'own' && !favoriteIds.has(id));
+  const serverSuggestions = suggestions.filter(({ origin }) => origin !== 'own');
+  const recentSuggestions = differenceBy(serverSuggestions, favoriteRecipes, 'id');
+  const previousSuggestions = differenceBy(recipes, favoriteRecipes, ownRecipes, recentSuggestions, 'id');
 
   const groups: RecipeChoiceGroup[] = [
     { category: 'favorites', recipes: favoriteRecipes },
     { category: 'own', recipes: ownRecipes },
     { category: 'suggestions', recipes: recentSuggestions },
-    { category: 'previous', recipes: differenceBy(storedSuggestions, recentSuggestions, 'id') },
+    { category: 'previous', recipes: orderBy(previousSuggestions, 'createdAt', 'desc') },
   ];
   return groups.map((group) => ({ ...group, recipes: sortBySlot(group.recipes, slot) }));
 }

@@ -30,6 +30,11 @@ describe('toIncomingItems', () => {
     expect(toIncomingItems(buildTypedRow('rice'), inventory)).toMatchObject([{ location: 'pantry' }]);
   });
 
+  it("uses the first of an ingredient's alternatives as the name", () => {
+    const row = buildRecipeRow('butter or margarine', 50, 'g');
+    expect(toIncomingItems(row, [])).toMatchObject([{ name: 'butter' }]);
+  });
+
   it('returns one item per dimension', () => {
     const [row] = addLine(addLine(buildRows(), 'tomato', 2, 'pcs'), 'tomato', 200, 'g').shopping;
     expect(toIncomingItems(row, [])).toMatchObject([

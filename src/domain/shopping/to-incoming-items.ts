@@ -1,5 +1,7 @@
 import { roundQuantity, type Amount } from '@domain/amount/amount';
 import { isUnit } from '@domain/amount/unit';
+import { normalizeName } from '@domain/food/normalize-name';
+import { splitAlternatives } from '@domain/food/split-alternatives';
 import type { InventoryItem } from '@domain/inventory/inventory-item';
 import type { StorageLocation } from '@domain/inventory/location';
 import type { IncomingItem } from '@domain/inventory/merge-items';
@@ -22,23 +24,30 @@ function toInventoryAmount({ quantity, unit }: Amount, item: ShoppingItem): Inve
   return { quantity: roundQuantity(quantity * conversion.factor), unit: conversion.unit };
 }
 
+/** Returns the first alternative of an ingredient such as "butter or margarine". A typed name is kept. */
+function selectName({ name, sources }: ShoppingItem): string {
+  return sources.length > 0 ? (splitAlternatives(name)[0] ?? name) : name;
+}
+
 /** Returns the food's usual location, unless the inventory has the food only elsewhere. */
-function selectLocation(item: ShoppingItem, inventory: readonly InventoryItem[]): StorageLocation {
-  const usualLocation = getUsualLocation(item.name);
+function selectLocation(name: string, inventory: readonly InventoryItem[]): StorageLocation {
+  const usualLocation = getUsualLocation(name);
+  const normalizedName = normalizeName(name);
   const currentLocations = inventory
-    .filter((row) => row.normalizedName === item.normalizedName)
+    .filter((row) => row.normalizedName === normalizedName)
     .map((row) => row.location);
   return currentLocations.includes(usualLocation) ? usualLocation : (currentLocations[0] ?? usualLocation);
 }
 
 /** Converts a bought row to the input of `mergeItems`: one item per dimension of its total. */
 export function toIncomingItems(item: ShoppingItem, inventory: readonly InventoryItem[]): IncomingItem[] {
-  const location = selectLocation(item, inventory);
+  const name = selectName(item);
+  const location = selectLocation(name, inventory);
   const knownAmounts = listItemAmounts(item).map((amount) => toInventoryAmount(amount, item));
   const amounts = knownAmounts.length > 0 ? knownAmounts : [UNKNOWN_AMOUNT];
   return amounts.map((amount) => ({
     ...amount,
-    name: item.name,
+    name,
     location,
     bestBefore: null,
     source: 'manual',

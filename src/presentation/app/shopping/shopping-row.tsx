@@ -1,17 +1,21 @@
 import { memo, useCallback, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatFoodName } from '@domain/food/inflect-name';
 import { formatAmounts } from '@domain/shopping/format-shopping-list';
 import type { ShoppingItem } from '@domain/shopping/shopping-item';
 import { listItemAmounts, listSourceTitles } from '@domain/shopping/shopping-list';
 import { useLayout } from '@presentation/base/hooks/use-layout';
 import { SPACE } from '@presentation/base/theme/tokens';
+import { Badge } from '@presentation/base/widgets/badge';
 import { Checkbox } from '@presentation/base/widgets/checkbox';
 import { Chip } from '@presentation/base/widgets/chip';
 import { FoodRow } from '@presentation/base/widgets/food-row';
 import { SwipeToDelete } from '@presentation/base/widgets/swipe-to-delete';
 import { Text } from '@presentation/base/widgets/text';
 import { strings } from '@presentation/i18n/strings';
+
+/** The smallest window width, divided by the font scale, at which the full label fits beside a name. */
+const MIN_FULL_LABEL_WIDTH = 390;
 
 interface ShoppingRowProps {
   item: ShoppingItem;
@@ -32,16 +36,20 @@ export const ShoppingRow = memo(function ShoppingRow({
   onMoveToKitchen,
 }: ShoppingRowProps): ReactElement {
   const { isNarrow } = useLayout();
+  const { width, fontScale } = useWindowDimensions();
   const deleteItem = useCallback(() => onDelete(item), [item, onDelete]);
 
   const name = formatFoodName(item.name);
   const amount = formatAmounts(listItemAmounts(item));
   const recipeTitles = listSourceTitles(item).join(', ');
   const hasInlineButton = isInCheckedGroup && !isNarrow;
-  const caption = [hasInlineButton && amount, recipeTitles].filter(Boolean).join(' · ');
+  const hasShortLabel = hasInlineButton && width / fontScale < MIN_FULL_LABEL_WIDTH;
+  const hasAmountBadge = amount !== '' && (isInCheckedGroup || isNarrow);
+  // The accessible name lists the texts in their visible order.
+  const detailTexts = hasAmountBadge ? [amount, recipeTitles] : [recipeTitles, amount];
   const moveButton = (
     <Chip
-      label={strings.shopping.moveToKitchen}
+      label={hasShortLabel ? strings.shopping.moveToKitchenShort : strings.shopping.moveToKitchen}
       accessibilityLabel={strings.shopping.describeMoveToKitchen(name)}
       disabled={!item.checked}
       onPress={() => onMoveToKitchen(item)}
@@ -52,13 +60,18 @@ export const ShoppingRow = memo(function ShoppingRow({
     <SwipeToDelete onDelete={deleteItem}>
       <FoodRow
         name={item.name}
-        amount={hasInlineButton ? '' : amount}
+        amount={hasAmountBadge ? '' : amount}
         hasStrikethrough={item.checked}
         details={
-          caption !== '' && (
-            <Text variant="caption" color="muted" numberOfLines={2}>
-              {caption}
-            </Text>
+          (hasAmountBadge || recipeTitles !== '') && (
+            <>
+              {hasAmountBadge && <Badge label={amount} />}
+              {recipeTitles !== '' && (
+                <Text variant="caption" color="muted" numberOfLines={isInCheckedGroup ? 1 : 2}>
+                  {recipeTitles}
+                </Text>
+              )}
+            </>
           )
         }
         leading={
@@ -70,7 +83,7 @@ export const ShoppingRow = memo(function ShoppingRow({
         }
         trailing={hasInlineButton && moveButton}
         action={{
-          label: [strings.common.describeEdit(name), amount, recipeTitles].filter(Boolean).join(', '),
+          label: [strings.common.describeEdit(name), ...detailTexts].filter(Boolean).join(', '),
           onPress: () => onEdit(item),
         }}
       />

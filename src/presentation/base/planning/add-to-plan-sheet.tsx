@@ -28,7 +28,7 @@ export function AddToPlanSheet({ recipe, onClose }: AddToPlanSheetProps): ReactE
   const today = useToday();
   const planEditor = usePlanEditor();
   const [slot, setSlot] = useState<MealSlot>(recipe.mealType === 'any' ? 'dinner' : recipe.mealType);
-  const [otherDate, setOtherDate] = useState<LocalDate | null>(null);
+  const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
   const upcomingDates = times(UPCOMING_DAY_COUNT, (dayOffset) => addDaysToDate(today, dayOffset));
 
   const addRecipe = useSingleFlight(async (position: PlanPosition) => {
@@ -49,27 +49,30 @@ export function AddToPlanSheet({ recipe, onClose }: AddToPlanSheetProps): ReactE
         />
       }
       footer={
-        otherDate !== null && (
+        pickedDate !== null && (
           <Button
-            label={strings.plan.addToPlan.describeSubmit(formatPosition({ date: otherDate, slot }, today))}
-            onPress={() => addRecipe({ date: otherDate, slot })}
+            label={strings.plan.addToPlan.describeSubmit(formatPosition({ date: pickedDate, slot }, today))}
+            onPress={() => addRecipe({ date: pickedDate, slot })}
           />
         )
       }
     >
-      <RowCard>
-        {upcomingDates.map((date) => (
-          <DayOption
-            key={date}
-            position={{ date, slot }}
-            today={today}
-            recipeId={recipe.id}
-            onSelect={addRecipe}
-          />
-        ))}
-      </RowCard>
-      <Field label={strings.plan.addToPlan.otherDate}>
-        <DateInput label={strings.plan.addToPlan.otherDate} value={otherDate} onChange={setOtherDate} />
+      {/* First, because on iOS the calendar expands below the field and must stay in view. */}
+      <Field label={strings.plan.addToPlan.anyDate}>
+        <DateInput label={strings.plan.addToPlan.anyDate} value={pickedDate} onChange={setPickedDate} />
+      </Field>
+      <Field label={strings.plan.addToPlan.upcomingDays}>
+        <RowCard>
+          {upcomingDates.map((date) => (
+            <DayOption
+              key={date}
+              position={{ date, slot }}
+              today={today}
+              recipeId={recipe.id}
+              onSelect={addRecipe}
+            />
+          ))}
+        </RowCard>
       </Field>
     </Sheet>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { addDaysToDate, type LocalDate } from '@domain/calendar/local-date';
+import { addDaysToDate, parseLocalDate, type LocalDate } from '@domain/calendar/local-date';
 import { findPlanEntry, type PlanPosition } from '@domain/plan/edit-plan';
 import { getEntryTitle } from '@domain/plan/resolve-plan-entry';
 import { useHousehold } from '@presentation/base/hooks/use-session';
@@ -11,7 +11,6 @@ import { Text } from '@presentation/base/widgets/text';
 import { formatDate } from '@presentation/i18n/format-date';
 import { strings } from '@presentation/i18n/strings';
 import { DayBadge } from './day-badge';
-import { formatPosition } from './format-position';
 
 function formatDayName(date: LocalDate, today: LocalDate): string {
   if (date === today) return strings.plan.today;
@@ -33,17 +32,19 @@ export function DayOption({ position, today, recipeId, onSelect }: DayOptionProp
   const isAlreadyPlanned = occupant?.recipeId === recipeId;
   const occupantText = occupant ? getEntryTitle(occupant, recipes) : strings.plan.emptySlot;
   const statusText = isAlreadyPlanned ? strings.plan.addToPlan.alreadyPlanned : occupantText;
+  const dayName = formatDayName(position.date, today);
+  const badgeText = `${formatDate(position.date, 'shortWeekday')} ${parseLocalDate(position.date).getDate()}`;
 
   return (
     <Pressable
-      label={strings.plan.describeSlot(formatPosition(position, today), statusText)}
+      label={strings.plan.describeSlot(`${badgeText}, ${dayName}`, statusText)}
       disabled={isAlreadyPlanned}
       onPress={() => onSelect(position)}
       style={styles.option}
     >
       <DayBadge date={position.date} isToday={position.date === today} />
       <View style={styles.texts}>
-        <Text variant="label">{formatDayName(position.date, today)}</Text>
+        <Text variant="label">{dayName}</Text>
         <Text
           variant={occupant ? 'captionStrong' : 'caption'}
           color={occupant ? 'caution' : 'muted'}

@@ -33,8 +33,9 @@ export const plan = {
   addToPlan: {
     title: 'Add to plan',
     slot: 'Meal',
-    otherDate: 'Another date',
-    alreadyPlanned: 'This recipe is already planned',
+    anyDate: 'Pick any date',
+    upcomingDays: 'Or tap a day',
+    alreadyPlanned: 'Already planned',
     describeSubmit: (position: string): string => `Add to ${position}`,
   },
 

@@ -24,6 +24,7 @@ export const shopping = {
   checked: 'Checked',
   clearChecked: 'Clear checked',
   moveToKitchen: 'Move to kitchen',
+  moveToKitchenShort: 'To kitchen',
   moveCheckedToKitchen: 'Move checked to kitchen',
   share: 'Share list',
   shareTitle: 'Shopping list',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { PlanContent } from '@domain/plan/resolve-plan-entry';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { composeCoverArt } from '@presentation/base/recipes/cover-art';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
@@ -34,6 +35,7 @@ export function SlotCell({
   onLongPress,
 }: SlotCellProps): ReactElement {
   const styles = useStyles();
+  const { isNarrow } = useLayout();
   const captionText = caption !== null && (
     <Text variant="caption" color="muted">
       {caption}
@@ -69,7 +71,7 @@ export function SlotCell({
       ) : (
         <Icon name="create-outline" color="muted" />
       )}
-      <Text variant="badge" align="center" numberOfLines={2} style={styles.title}>
+      <Text variant="badge" align="center" numberOfLines={isNarrow ? 3 : 2} style={styles.title}>
         {title}
       </Text>
       {hasMenu && (

@@ -4,6 +4,8 @@ import { StyleSheet } from 'react-native';
 import { formatFoodName } from '@domain/food/inflect-name';
 import type { WeekNeed } from '@domain/plan/week-needs';
 import { formatAmounts } from '@domain/shopping/format-shopping-list';
+import { useLayout } from '@presentation/base/hooks/use-layout';
+import { Badge } from '@presentation/base/widgets/badge';
 import { Checkbox } from '@presentation/base/widgets/checkbox';
 import { FoodRow } from '@presentation/base/widgets/food-row';
 import { Text } from '@presentation/base/widgets/text';
@@ -36,11 +38,12 @@ export const NeedRow = memo(function NeedRow({
   isSelected,
   onChange,
 }: NeedRowProps): ReactElement {
+  const { isNarrow } = useLayout();
   const amount = formatAmounts(need.amounts);
   return (
     <FoodRow
       name={need.name}
-      amount={amount}
+      amount={isNarrow ? '' : amount}
       leading={
         category !== 'listed' && (
           <Checkbox
@@ -52,6 +55,7 @@ export const NeedRow = memo(function NeedRow({
       }
       details={
         <>
+          {isNarrow && amount !== '' && <Badge label={amount} />}
           {category === 'shortfall' && (
             <Text variant="captionStrong" color="caution" style={styles.line}>
               {strings.plan.needs.describeShortfall(amount)}

@@ -1,9 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { groupRecipeChoices } from '@domain/plan/recipe-choices';
+import { hasSameProfile } from '@domain/recipe/meal-query';
 import type { MealSlot, Recipe } from '@domain/recipe/recipe';
 import { searchRecipes } from '@domain/recipe/search-recipes';
-import { useHousehold, useSession } from '@presentation/base/hooks/use-session';
+import { useHousehold, useProfile, useSession } from '@presentation/base/hooks/use-session';
 import { Button } from '@presentation/base/widgets/button';
 import { EmptyState } from '@presentation/base/widgets/empty-state';
 import { strings } from '@presentation/i18n/strings';
@@ -26,12 +27,15 @@ export function RecipeChoices({
 }: RecipeChoicesProps): ReactElement {
   const recipes = useHousehold((snapshot) => snapshot.recipes);
   const favorites = useHousehold((snapshot) => snapshot.favorites);
+  const profile = useProfile();
   const results = useStore(useSession().meals.results);
 
   const groups = useMemo(() => {
-    const suggestions = results ? [...results.recipes, ...results.classics] : [];
+    // Results for an earlier profile can violate the current diets.
+    const hasCurrentResults = results !== null && hasSameProfile(results.query, profile);
+    const suggestions = hasCurrentResults ? [...results.recipes, ...results.classics] : [];
     return groupRecipeChoices({ recipes, favorites }, suggestions, slot);
-  }, [recipes, favorites, results, slot]);
+  }, [recipes, favorites, results, profile, slot]);
   const matchingGroups = groups
     .map((group) => ({ ...group, recipes: searchRecipes(group.recipes, query) }))
     .filter((group) => group.recipes.length > 0);
