@@ -13,6 +13,8 @@ export interface MealFeatures {
   featuredGroups: string[];
   useSoonGroups: string[];
   hasProtein: boolean;
+  /** Whether the meal uses meat or fish from the kitchen, which keeps for only a few days. */
+  usesPerishableProtein: boolean;
 }
 
 /** A recipe that meets every constraint. */

@@ -9,7 +9,7 @@ import type { Candidate, CandidateSource, MealFeatures } from './candidate';
 import type { Dish, Method } from './dish';
 import { resolveMethod, type ResolvedMethod, type ResolvedSlot } from './dish-slots';
 import { fillSlots, type FilledSlot, type FillOptions } from './fill-slots';
-import type { CookingFood, Kitchen } from './kitchen';
+import { isMeatOrFish, type CookingFood, type Kitchen } from './kitchen';
 import type { MealRequest } from './meal-request';
 import { sumStatedMinutes } from './rendering/estimate-minutes';
 import { renderRecipe, type RecipeContent } from './rendering/render-recipe';
@@ -71,6 +71,7 @@ function computeFeatures(dish: Dish, filledSlots: readonly FilledSlot[]): MealFe
     featuredGroups: [],
     useSoonGroups: [],
     hasProtein: false,
+    usesPerishableProtein: false,
   };
   for (const { slot, foods } of filledSlots) {
     if (!isFeaturedSlot(slot)) continue;
@@ -79,6 +80,7 @@ function computeFeatures(dish: Dish, filledSlots: readonly FilledSlot[]): MealFe
       if (food.source === 'kitchen') features.kitchenFoodCount += 1;
       if (food.isUseSoon) features.useSoonGroups.push(food.group);
       if (isProtein(food)) features.hasProtein = true;
+      if (food.source === 'kitchen' && isMeatOrFish(food)) features.usesPerishableProtein = true;
       if (slot.isInTitle || isProtein(food) || STARCH_CATEGORIES.includes(food.category))
         features.featuredGroups.push(food.group);
     }

@@ -40,6 +40,10 @@ const FROZEN_PREFIX = /^frozen /;
 const RAW_DESCRIPTOR = /\b(raw|uncooked|soaked)\b/i;
 const STAPLE_NAMES: readonly FoodName[] = ['salt', 'black pepper', 'water', 'oil', 'olive oil'];
 
+export function isMeatOrFish({ category }: CookingFood): boolean {
+  return category === 'meat' || category === 'seafood';
+}
+
 function findBaseName(food: Food): FoodName | null {
   const lineageNames = listLineage(food).map(({ name }) => name);
   const baseName = lineageNames.find(isFoodName);

@@ -44,6 +44,7 @@ function createOwnSource(
       .map(({ group }) => group),
     // The household wrote the recipe, so it counts as a full meal whatever it contains.
     hasProtein: true,
+    usesPerishableProtein: false,
   };
   return {
     dishName: recipe.id,

@@ -15,6 +15,7 @@ function buildSource(dishName, ...variants) {
       featuredGroups: [],
       useSoonGroups: [],
       hasProtein: true,
+      usesPerishableProtein: false,
       ...overrides,
     },
   }));

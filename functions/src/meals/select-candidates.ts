@@ -25,8 +25,9 @@ const WEIGHTS = {
   missingMainIngredient: -12,
   kitchenFood: 1,
   protein: 5,
+  perishableProtein: 5,
   lightDish: -6,
-  ownRecipe: 16,
+  ownRecipe: 20,
   useSoonFood: 16,
   repeatedMainIngredient: -13,
   repeatedFamily: -6,
@@ -40,6 +41,7 @@ function scoreMerit(meal: MealFeatures, mealType: MealSlot): number {
     WEIGHTS.missingMainIngredient * Number(meal.isMainMissing) +
     WEIGHTS.kitchenFood * Math.min(meal.kitchenFoodCount, MAX_REWARDED_KITCHEN_FOOD_COUNT) +
     WEIGHTS.protein * Number(meal.hasProtein) +
+    WEIGHTS.perishableProtein * Number(meal.usesPerishableProtein) +
     WEIGHTS.lightDish * Number(LIGHT_FAMILIES[mealType].some((family) => family === meal.family)) +
     WEIGHTS.ownRecipe * Number(meal.isOwn)
   );

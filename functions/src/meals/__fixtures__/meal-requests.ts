@@ -9,7 +9,7 @@ import type { MealRequest } from '../meal-request';
 type RequestOverrides = Partial<Omit<MealRequest, 'profile' | 'inventory'> & ProfileSettings>;
 
 export const YESTERDAY = '2030-05-09';
-export const TODAY = '2030-05-10';
+const TODAY = '2030-05-10';
 export const TOMORROW = '2030-05-11';
 
 export function buildRequest(

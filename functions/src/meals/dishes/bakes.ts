@@ -1,6 +1,6 @@
 import type { Dish } from '../dish';
 import { CHICKEN_CUTS, CHILI_BEANS, GROUND_MEATS } from '../foods/food-lists';
-import { DINNER, LUNCH_OR_DINNER, SOFTEN_ONION_IN_PAN } from './shared-steps';
+import { BOIL_POTATOES, DINNER, LUNCH_OR_DINNER, SOFTEN_ONION_IN_PAN } from './shared-steps';
 
 export const BAKE_DISHES: readonly Dish[] = [
   {
@@ -28,7 +28,7 @@ export const BAKE_DISHES: readonly Dish[] = [
         appliances: ['stovetop', 'oven'],
         celsius: 200,
         steps: [
-          'Cover the {potato} with salted water in a pot, bring to a boil and cook for 15 minutes, until soft.',
+          BOIL_POTATOES,
           'Meanwhile, heat half the {fat} in a large frying pan over medium-high heat. {filling+onion+vegetables:fry}, until {filling:doneness}. Add the {stockOrWater+garlic+thyme+tomatoPaste} and simmer for 8 minutes.',
           'Drain the {potato} and mash with the remaining {fat}[ and the {milk}]. Season both the mash and the filling with {salt+pepper}.',
           'Spread the filling in a baking dish and cover with the mash[ and the {cheese}]. Bake for 20 minutes, until browned and bubbling.',
@@ -175,7 +175,7 @@ export const BAKE_DISHES: readonly Dish[] = [
         celsius: 220,
         steps: [
           'Brush the {vegetable} with the {oliveOil} and roast on a sheet pan for 20 minutes, until soft and golden.',
-          'Season the {sauceTomato} with {garlic+oregano+salt+pepper}. Layer with the {vegetable+basil} and the {cheese+parmesan} in a baking dish, ending with cheese.',
+          'Season the {sauceTomato} with {garlic+oregano+salt+pepper}. Layer with the {vegetable+basil+cheese+parmesan} in a baking dish, ending with cheese.',
           'Bake for 20 minutes, until bubbling. Let stand for 5 minutes.',
         ],
       },

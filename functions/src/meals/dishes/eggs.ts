@@ -1,5 +1,5 @@
 import type { Dish } from '../dish';
-import { BREAKFAST_MEATS, EGG_VEGETABLES, SALAD_VEGETABLES } from '../foods/food-lists';
+import { BREAKFAST_MEATS, EGG_VEGETABLES } from '../foods/food-lists';
 import {
   ANY_MEAL,
   BREAKFAST,
@@ -406,14 +406,22 @@ export const EGG_DISHES: readonly Dish[] = [
     mealTypes: BREAKFAST,
     title: 'Boiled eggs with {vegetables} salad',
     required: ['vegetables', 'boiledEgg'],
-    slots: { vegetables: { foods: SALAD_VEGETABLES, maxCount: 2, portions: 1.2, cut: 'salad' } },
+    slots: {
+      vegetables: {
+        foods: ['tomato', 'cherry tomato', 'cucumber', 'avocado'],
+        maxCount: 2,
+        portions: 1.2,
+        cut: 'salad',
+      },
+      crunch: { foods: ['bell pepper', 'radish', 'carrot'], portions: 0.5, cut: 'salad' },
+    },
     methods: [
       {
         appliances: [],
         steps: [
           '{boiledEgg:cook}',
-          'Dress the {vegetables} with the {oliveOil+lemon} and a pinch of {salt+pepper}.',
-          'Peel and halve the {boiledEgg} and serve with the salad[ and the {feta+olives+bread}].',
+          'Dress the {vegetables+crunch} with the {oliveOil+lemon} and a pinch of {salt+pepper}.',
+          'Peel and halve the {boiledEgg} and set beside the salad. [Serve with the {feta+olives+bread}.]',
         ],
       },
     ],

@@ -1,6 +1,13 @@
 import type { Dish } from '../dish';
 import { CHICKEN_CUTS, GROUND_MEATS, STEAMING_VEGETABLES } from '../foods/food-lists';
-import { ANY_MEAL, BREAKFAST, BREAKFAST_OR_LUNCH, DINNER, LUNCH_OR_DINNER } from './shared-steps';
+import {
+  ANY_MEAL,
+  BOIL_POTATOES,
+  BREAKFAST,
+  BREAKFAST_OR_LUNCH,
+  DINNER,
+  LUNCH_OR_DINNER,
+} from './shared-steps';
 
 const HASH_SLOTS = {
   potato: { foods: ['potato', 'sweet potato', 'squash'], cut: 'dice' },
@@ -239,7 +246,7 @@ export const POTATO_DISHES: readonly Dish[] = [
       {
         appliances: ['stovetop'],
         steps: [
-          'Cover the {potato} with salted water in a pot, bring to a boil and cook for 15 minutes, until soft.',
+          BOIL_POTATOES,
           'Meanwhile, heat the {oil} in a large frying pan over medium heat. Cook the {sausage+onion} for 15 minutes, turning often, until the onion is brown and the {sausage} are {sausage:doneness}.',
           'Drain the {potato}, mash with the {milk+butter+mustard} and season with {salt+pepper}. Serve with the {sausage+onion} on top.',
         ],

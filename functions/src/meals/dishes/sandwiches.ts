@@ -117,6 +117,7 @@ export const SANDWICH_DISHES: readonly Dish[] = [
     mealTypes: LUNCH,
     title: '{meat+cheese+salad} sandwich',
     required: ['meat', 'bread', 'salad'],
+    recommended: ['spread'],
     slots: {
       meat: { foods: DELI_MEATS, portions: 1.3, cut: 'whole' },
       cheese: { cut: 'slice' },
@@ -127,7 +128,7 @@ export const SANDWICH_DISHES: readonly Dish[] = [
       {
         appliances: [],
         steps: [
-          'Lay out the {bread}[ and spread with the {spread}].',
+          'Spread the {bread} with the {spread}.',
           'Layer the {meat+cheese+salad} between the slices with a little {pepper}, and cut in half.',
         ],
       },
@@ -139,16 +140,17 @@ export const SANDWICH_DISHES: readonly Dish[] = [
     mealTypes: LUNCH,
     title: '{cheese+salad} sandwich',
     required: ['cheese', 'bread', 'salad'],
+    recommended: ['spread'],
     slots: {
       cheese: { portions: 1.7, cut: 'slice' },
       salad: SANDWICH_SALAD,
-      spread: { foods: ['pesto', 'chutney', 'butter', 'mayonnaise', 'mustard'] },
+      spread: { foods: ['butter', 'pesto', 'chutney', 'mayonnaise', 'mustard'] },
     },
     methods: [
       {
         appliances: [],
         steps: [
-          'Lay out the {bread}[ and spread with the {spread}].',
+          'Spread the {bread} with the {spread}.',
           'Layer the {cheese+salad} between the slices with a little {salt+pepper}, and cut in half.',
         ],
       },
@@ -402,7 +404,7 @@ export const SANDWICH_DISHES: readonly Dish[] = [
     required: ['salad', 'bread', 'spread'],
     slots: {
       salad: {
-        foods: ['tomato', 'cucumber', 'avocado', 'lettuce', 'radish'],
+        foods: ['tomato', 'cucumber', 'avocado', 'radish'],
         minCount: 2,
         maxCount: 3,
         portions: 1.3,

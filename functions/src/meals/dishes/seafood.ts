@@ -1,6 +1,6 @@
 import type { Dish } from '../dish';
 import { FISH_FILLETS, SIDE_VEGETABLES, STEAMING_VEGETABLES } from '../foods/food-lists';
-import { DINNER, LUNCH_OR_DINNER } from './shared-steps';
+import { BOIL_POTATOES, DINNER, LUNCH_OR_DINNER } from './shared-steps';
 
 const SEASON_FISH_TRAY =
   'Coat the {vegetables}, and then the {fish}, with the {oliveOil+paprika}. Season with {salt+pepper}.';
@@ -82,12 +82,26 @@ export const SEAFOOD_DISHES: readonly Dish[] = [
     name: 'steamed fish',
     family: 'seafood',
     mealTypes: LUNCH_OR_DINNER,
-    title: 'Steamed {fish} with {vegetables:plural} and {seasoning}',
-    required: ['fish', 'vegetables', 'seasoning'],
+    title: 'Steamed {fish} with {vegetables+rice:plural}',
+    required: ['fish', 'vegetables'],
+    recommended: ['seasoning'],
     slots: {
       fish: { foods: FISH_FILLETS, cut: 'whole' },
-      vegetables: { foods: STEAMING_VEGETABLES, portions: 1.3, cut: 'chunk' },
-      seasoning: { foods: ['soy sauce', 'tamari', 'lemon', 'lime'] },
+      vegetables: {
+        foods: [
+          ...STEAMING_VEGETABLES,
+          'asparagus',
+          'bok choy',
+          'zucchini',
+          'mushroom',
+          'leek',
+          'bell pepper',
+          'potato',
+        ],
+        portions: 1.3,
+        cut: 'chunk',
+      },
+      seasoning: { foods: ['lemon', 'soy sauce', 'tamari', 'lime'] },
     },
     methods: [
       {
@@ -96,7 +110,7 @@ export const SEAFOOD_DISHES: readonly Dish[] = [
         steps: [
           '[{rice:cook}]',
           'Put a splash of water in a shallow microwave-safe dish. {vegetables:microwave}, then move to a warm plate.',
-          'Lay the {fish} in the dish with the {seasoning+oil+ginger} and a little {salt+pepper}. Cover and microwave for {fish:microwave-time}, then let stand for 2 minutes, until {fish:doneness}.',
+          'Lay the {fish} in the dish with the {oil+ginger+seasoning} and a little {salt+pepper}. Cover and microwave for {fish:microwave-time}, then let stand for 2 minutes, until {fish:doneness}.',
           'Spoon the juices over the fish and serve with the {vegetables+rice}.',
         ],
       },
@@ -178,5 +192,56 @@ export const SEAFOOD_DISHES: readonly Dish[] = [
       },
     ],
     slots: { shellfish: { foods: ['mussel', 'clam'] } },
+  },
+  {
+    name: 'pan-fried fish',
+    family: 'seafood',
+    mealTypes: LUNCH_OR_DINNER,
+    title: 'Pan-fried {fish} with crushed potatoes',
+    required: ['fish', 'potato'],
+    recommended: ['lemon'],
+    slots: { fish: { foods: FISH_FILLETS, cut: 'whole' }, fat: { portions: 2.5 } },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          BOIL_POTATOES,
+          {
+            text: 'Meanwhile, heat half the {fat} in a nonstick frying pan over medium heat. Fry the {fish} for {fish:sear-time} on each side, until {fish:doneness}.',
+            servingsPerBatch: 4,
+          },
+          'Drain the {potato} and crush with the remaining {fat}[ and the {softHerb+greenOnion}].',
+          'Season both with {salt+pepper}, sprinkle the fish with the {lemon} and serve[ with the {leaves}].',
+        ],
+      },
+    ],
+  },
+  {
+    name: 'pan-fried fish',
+    family: 'seafood',
+    mealTypes: LUNCH_OR_DINNER,
+    title: 'Garlic {fish} with {grain}',
+    required: ['fish', 'grain', 'garlic'],
+    recommended: ['lemon'],
+    slots: {
+      fish: { foods: FISH_FILLETS, cut: 'whole' },
+      fat: { portions: 2 },
+      garlic: { portions: 1.5 },
+      salad: { foods: ['cucumber', 'tomato', 'avocado', 'salad green'], maxCount: 2, cut: 'salad' },
+    },
+    methods: [
+      {
+        appliances: ['stovetop'],
+        steps: [
+          '{grain:cook}',
+          {
+            text: 'Season the {fish} with {salt+pepper}. Heat half the {fat} in a nonstick frying pan over medium heat and fry for {fish:sear-time} on each side, until {fish:doneness}. Lift out.',
+            servingsPerBatch: 4,
+          },
+          'Stir the {garlic} in the remaining {fat} over low heat for 1 minute, then add the {parsley+lemon} and a splash of water.',
+          'Spoon over the fish and serve with the {grain+salad}.',
+        ],
+      },
+    ],
   },
 ];

@@ -13,3 +13,5 @@ export const SOFTEN_ONION_IN_PAN =
   'Heat the {oil} in a large frying pan over medium heat[ and cook the {onion} for 4 minutes, until soft].';
 export const SOFTEN_ONION_IN_MICROWAVE =
   'Stir the {onion+oil} together in a large microwave-safe bowl, cover and microwave on high for {2:scaled-time}, until soft.';
+export const BOIL_POTATOES =
+  'Cover the {potato} with salted water in a pot, bring to a boil and cook for 15 minutes, until soft.';

@@ -1,7 +1,7 @@
 import type { Dish } from '../dish';
 import { CHICKEN_CUTS, SHORT_PASTAS, SOUP_VEGETABLES, WHITE_FISH } from '../foods/food-lists';
 import {
-  ANY_MEAL,
+  BREAKFAST_OR_LUNCH,
   LUNCH,
   LUNCH_OR_DINNER,
   SOFTEN_ONION_IN_MICROWAVE,
@@ -429,7 +429,7 @@ export const SOUP_DISHES: readonly Dish[] = [
   {
     name: 'miso soup',
     family: 'soup',
-    mealTypes: ANY_MEAL,
+    mealTypes: BREAKFAST_OR_LUNCH,
     title: 'Miso soup with tofu and {vegetables:plural}',
     required: ['tofu', 'miso', 'vegetables'],
     slots: {

@@ -35,7 +35,7 @@ const TACO_TOPPINGS = {
 const TACO_TORTILLAS = { portions: 2 };
 const FILL_QUESADILLAS =
   'Scatter the {cheese+fillings} over one half of each {tortilla:singular}, fold and brush with the {oil}.';
-const SERVE_QUESADILLAS = 'Cut into wedges[ and serve with the {salsa+sourCream}].';
+const SERVE_QUESADILLAS = 'Cut into wedges and serve[ with the {salsa+sourCream}].';
 
 export const WRAP_DISHES: readonly Dish[] = [
   {

@@ -26,6 +26,16 @@ const SLICE_THINLY = 'Thinly slice the {food}.';
 const TRIM_STALKS = { default: 'Trim the {food} and cut into short lengths.', whole: 'Trim the {food}.' };
 const DRAINED = { preparation: 'Drain the {food}.', preparationMinutes: 0.1 };
 const WASHED = { preparation: 'Wash and dry the {food}.', preparationMinutes: 0.15 };
+const ONION = {
+  portion: [0.25, 'pcs'],
+  preparation: {
+    default: 'Finely chop the {food}.',
+    slice: SLICE_THINLY,
+    chunk: 'Cut the {food} into wedges.',
+  },
+  preparationMinutes: 0.25,
+  minutes: { fry: 5, simmer: 10, roast: 25, microwave: 2, sear: 5 },
+} as const;
 const ROOT = {
   preparation: PEELED_CUTS,
   preparationMinutes: 0.6,
@@ -52,17 +62,16 @@ const BAKED_POTATO_PROCEDURES: readonly Procedure[] = [
   },
 ];
 
+const POTATO = {
+  ...ROOT,
+  portion: [120, 'g'],
+  needsLid: true,
+  isPlural: true,
+  procedures: BAKED_POTATO_PROCEDURES,
+} as const;
+
 export const VEGETABLES = {
-  onion: {
-    portion: [0.25, 'pcs'],
-    preparation: {
-      default: 'Finely chop the {food}.',
-      slice: SLICE_THINLY,
-      chunk: 'Cut the {food} into wedges.',
-    },
-    preparationMinutes: 0.25,
-    minutes: { fry: 5, simmer: 10, roast: 25, microwave: 2, sear: 5 },
-  },
+  onion: ONION,
   shallot: {
     portion: [0.75, 'pcs'],
     group: 'onion',
@@ -73,17 +82,7 @@ export const VEGETABLES = {
     },
     minutes: { fry: 4, simmer: 10, roast: 25, microwave: 2 },
   },
-  'red onion': {
-    portion: [0.25, 'pcs'],
-    group: 'onion',
-    preparation: {
-      default: 'Finely chop the {food}.',
-      slice: SLICE_THINLY,
-      chunk: 'Cut the {food} into wedges.',
-    },
-    preparationMinutes: 0.25,
-    minutes: { fry: 5, simmer: 10, roast: 25, microwave: 2, sear: 5 },
-  },
+  'red onion': { ...ONION, group: 'onion' },
   'green onion': {
     portion: [3, 'pcs'],
     preparation: SLICE_THINLY,
@@ -273,20 +272,12 @@ export const VEGETABLES = {
     minutes: { fry: 5 },
   },
   potato: {
-    ...ROOT,
-    portion: [120, 'g'],
-    needsLid: true,
-    isPlural: true,
+    ...POTATO,
     minutes: { fry: 14, simmer: 15, roast: 35, microwave: 6 },
-    procedures: BAKED_POTATO_PROCEDURES,
   },
   'sweet potato': {
-    ...ROOT,
-    portion: [120, 'g'],
-    needsLid: true,
-    isPlural: true,
+    ...POTATO,
     minutes: { fry: 12, simmer: 13, roast: 28, microwave: 5 },
-    procedures: BAKED_POTATO_PROCEDURES,
   },
   carrot: {
     ...ROOT,

@@ -1,9 +1,6 @@
-import lowerFirst from 'lodash/lowerFirst';
 import memoize from 'lodash/memoize';
 import type { Amount } from '@domain/amount/amount';
-import { PROPER_NOUNS } from '@domain/food/data/nouns';
-import { formatFoodName, pluralizeName, singularizeName } from '@domain/food/inflect-name';
-import { splitList } from '@domain/food/split-list';
+import { formatInlineFoodName, pluralizeName, singularizeName } from '@domain/food/inflect-name';
 import { isIndivisibleFood } from '@domain/recipe/scale-recipe';
 import type { ResolvedSlot } from '../dish-slots';
 import type { CookingFood } from '../kitchen';
@@ -17,14 +14,7 @@ export interface MeasuredFood {
   amount: Amount;
 }
 
-const properNouns = new Set(splitList(PROPER_NOUNS));
-
-/** Like `formatFoodName`, but for the middle of a sentence. */
-const formatInlineName = memoize((name: string): string => {
-  const formattedName = formatFoodName(name);
-  const [firstWord = ''] = formattedName.split(' ');
-  return properNouns.has(firstWord) ? formattedName : lowerFirst(formattedName);
-});
+const formatInlineName = memoize(formatInlineFoodName);
 const formatPluralName = memoize((name: string): string => formatInlineName(pluralizeName(name)));
 const formatModifierName = memoize((name: string): string => singularizeName(formatInlineName(name)));
 

@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import type { FoodCategory } from '@domain/food/food';
+import { isMeatOrFish } from '../kitchen';
 import { formatList } from './format-text';
 import { formatFullName, type MeasuredFood } from './measure-food';
 import { appendOptionalNote, type RenderedStep } from './render-step';
@@ -35,8 +36,8 @@ function listSentences(measured: MeasuredFood): string[] {
 
 /** Returns one step that prepares all `foods`. Meat and fish come last, so that they touch nothing else. */
 export function renderPreparation(foods: readonly MeasuredFood[]): RenderedStep {
-  const tasks = sortBy(foods, ({ food }) => food.category === 'meat' || food.category === 'seafood').flatMap(
-    (measured) => listSentences(measured).map((sentence) => ({ measured, sentence })),
+  const tasks = sortBy(foods, ({ food }) => isMeatOrFish(food)).flatMap((measured) =>
+    listSentences(measured).map((sentence) => ({ measured, sentence })),
   );
   const sentences = Object.entries(groupBy(tasks, 'sentence')).map(([sentence, sameTasks]) => {
     const names = sameTasks.map(({ measured }) => appendOptionalNote(formatFullName(measured), measured));

@@ -3,7 +3,7 @@ import { getTechniqueMinutes, scaleMicrowaveMinutes } from './cooking-time';
 import { formatList, formatMinutes } from './format-text';
 import { formatStepName, type MeasuredFood } from './measure-food';
 
-export interface StagingStyle {
+interface StagingStyle {
   technique: Technique;
   /** The phrase for a stage, where `{foods}` is the stage's foods. */
   phrase: string;
