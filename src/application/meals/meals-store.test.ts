@@ -1,6 +1,6 @@
 import { openPersistedStore } from '@application/storage/persisted-store';
 import { createFailure, createSuccess } from '@core/result';
-import { buildIngredient, buildRecipe } from '@domain/household/__fixtures__/row-builders';
+import { buildIngredient, buildRecipe, buildRows } from '@domain/household/__fixtures__/row-builders';
 import { openMealsStore } from './meals-store';
 
 const TODAY = '2027-01-07';
@@ -25,7 +25,7 @@ function openStore() {
   };
   return openMealsStore({
     adapters: { mealSuggester: { suggestMeals } },
-    repository: { flushOutbox },
+    repository: { flushOutbox, getSnapshot: buildRows },
     openDraft: (key, schema) => openPersistedStore({ storage, key, schema, onError: console.error }),
   });
 }

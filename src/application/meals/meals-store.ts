@@ -18,6 +18,8 @@ const MAX_OPENED_RECIPE_COUNT = 10;
 const mealResultsSchema = suggestionsSchema.extend({
   query: mealQuerySchema,
   date: localDateSchema,
+  /** The number of inventory items at the time of the search. */
+  itemCount: z.number(),
   /** The ids of these recipes and of the earlier sets that they replaced. */
   shownIds: z.array(idSchema),
   /** True once the server has no recipe left that is not in `shownIds`. */
@@ -44,7 +46,7 @@ export interface MealsStore {
 
 interface MealsDependencies extends Pick<SessionScope, 'openDraft'> {
   adapters: Pick<SessionScope['adapters'], 'mealSuggester'>;
-  repository: Pick<SessionScope['repository'], 'flushOutbox'>;
+  repository: Pick<SessionScope['repository'], 'flushOutbox' | 'getSnapshot'>;
 }
 
 export async function openMealsStore({
@@ -65,6 +67,7 @@ export async function openMealsStore({
 
     // The function reads the kitchen from the server, so pending edits must arrive first.
     await repository.flushOutbox(FLUSH_TIMEOUT_MS);
+    const itemCount = repository.getSnapshot().inventory.length;
     const excludedIds = previous?.shownIds ?? [];
     const { mealType, time } = query;
     const response = await adapters.mealSuggester.suggestMeals({ mealType, time, today, excludedIds });
@@ -86,7 +89,7 @@ export async function openMealsStore({
     void results.saveValue(
       isExhausted
         ? { ...previous, isExhausted }
-        : { ...response.value, query, date: today, shownIds, isExhausted },
+        : { ...response.value, query, date: today, itemCount, shownIds, isExhausted },
     );
     search.setState({ status: 'idle' }, true);
   }

@@ -16,15 +16,15 @@ const PROMPT_PICTURES: Record<MealSlot, { picture: PictureId; accents: [PictureI
 };
 
 interface SearchPromptProps {
+  itemCount: number;
   mealType: MealSlot;
   hasProfileChanged: boolean;
 }
 
 /** What Meals shows while it has no results for the current profile. */
-export function SearchPrompt({ mealType, hasProfileChanged }: SearchPromptProps): ReactElement {
+export function SearchPrompt({ itemCount, mealType, hasProfileChanged }: SearchPromptProps): ReactElement {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const itemCount = useFocusedHousehold((snapshot) => snapshot.inventory.length);
   const hasCompletedInitialSync = useFocusedHousehold((snapshot) => snapshot.hasCompletedInitialSync);
 
   if (itemCount > 0) {

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useLayout } from '@presentation/base/hooks/use-layout';
 import { useProfile } from '@presentation/base/hooks/use-session';
+import { MissingRecipeScreen } from '@presentation/base/recipes/missing-recipe-screen';
 import { useRecipe } from '@presentation/base/recipes/use-recipe';
+import { strings } from '@presentation/i18n/strings';
 import type { StackScreenProps } from '@presentation/navigation/routes';
 import { IngredientList } from './ingredients/ingredient-list';
 import { SingleColumnLayout } from './layouts/single-column-layout';
 import { TwoColumnLayout } from './layouts/two-column-layout';
-import { RecipeNotFound } from './recipe-not-found';
 import { DeleteRecipeButton } from './sections/delete-recipe-button';
 import { FooterActions } from './sections/footer-actions';
 import { HeaderActions } from './sections/header-actions';
@@ -18,7 +19,7 @@ export function RecipeScreen({ route }: StackScreenProps<'Recipe'>): ReactElemen
   const recipe = useRecipe(recipeId);
   const [servings, setServings] = useState(useProfile().householdSize);
   const Layout = useLayout().isWide ? TwoColumnLayout : SingleColumnLayout;
-  if (!recipe) return <RecipeNotFound />;
+  if (!recipe) return <MissingRecipeScreen title={strings.screenTitles.Recipe} />;
 
   return (
     <Layout

@@ -20,12 +20,11 @@ export const meals = {
     [`For ${formatCount(householdSize, 'person', 'people')}`, ...diets].join(', '),
   mealType: 'Meal type',
   timeLimit: 'Time limit',
-  minutesCaption: 'Minutes you have',
   anyTimeShort: 'Any',
   describeTimeLimit: (time: number | null): string => (time === null ? 'Any time' : `${time} min`),
   find: 'Find meals',
   finding: 'Finding meals',
-  offline: 'Finding meals works when you are back online. Your saved recipes still open.',
+  offline: 'Your last results and saved recipes still open.',
 
   suggestions: 'Made for your kitchen',
   sortOrders: { coverage: 'Coverage', time: 'Time' },
@@ -36,7 +35,8 @@ export const meals = {
   exhaustedHint: 'Add more food for new ones, or tap Find meals to start over.',
   outdatedTitle: 'From your last search',
   describeOutdated: (filters: MealFilters, date: string | null): string =>
-    `${date ? `Found on ${date} for` : 'These are for'} ${describeFilters(filters)}. Tap Find meals for new ones.`,
+    `${date ? `Found on ${date} for` : 'These are for'} ${describeFilters(filters)}.`,
+  refreshHint: 'Tap Find meals for new ones.',
 
   classics: 'Classic recipes',
   classicsExclusions: {

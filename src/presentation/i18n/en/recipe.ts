@@ -5,13 +5,24 @@ import { terms } from './common';
 import { formatCount } from './format-count';
 import { formatList } from './format-list';
 
+const MINUTES_PER_HOUR = 60;
+
+/** Uses hours from two hours up. */
+function describeMinutes(minutes: number | null): string {
+  if (minutes === null) return '—';
+  const hours = Math.floor(minutes / MINUTES_PER_HOUR);
+  if (hours < 2) return `${minutes} min`;
+  const remainingMinutes = minutes % MINUTES_PER_HOUR;
+  return remainingMinutes === 0 ? `${hours} h` : `${hours} h ${remainingMinutes} min`;
+}
+
 export const recipe = {
   origins: { ai: 'Made for your kitchen', external: 'Classic recipe', own: 'My recipe' } satisfies Record<
     Recipe['origin'],
     string
   >,
   unknownMinutes: 'Time unknown',
-  describeMinutes: (minutes: number | null): string => (minutes === null ? '—' : `${minutes} min`),
+  describeMinutes,
   describeAppliances: (appliances: readonly Appliance[]): string =>
     appliances.map((appliance) => terms.appliances[appliance]).join(', ') || 'No appliance',
   describeServings: (servings: number): string => `Serves ${servings}`,
@@ -31,10 +42,9 @@ export const recipe = {
   staplesHint: 'These always count as in your kitchen.',
   steps: 'Steps',
   notInKitchen: 'Not in your kitchen',
-  mayBeShort: 'May be short',
   pastBestBefore: 'Past best-before',
-  describeItem: (name: string): string => `Your ${name}`,
-  describeStock: (amount: string): string => `you have ${amount}`,
+  describeItem: (name: string, location: string): string => `Your ${name} · ${location}`,
+  describeLowStock: (amount: string): string => `You have ${amount}, may be short`,
   describeSubstitute: (name: string): string => `Your ${name} would also work`,
 
   listStatuses: {
@@ -43,7 +53,7 @@ export const recipe = {
     'amount-differs': 'On your list in another amount',
     unrelated: 'On your list for something else',
   },
-  addToList: 'Add to list',
+  describeAddToList: (amount: string): string => (amount === '' ? 'Add to list' : `Add ${amount} to list`),
   updateList: 'Update list',
   haveThis: 'I have this',
   describeRowAction: (action: string, name: string): string => `${action}: ${name}`,

@@ -1,11 +1,10 @@
 import uniq from 'lodash/uniq';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { pluralizeName } from '@domain/food/inflect-name';
+import { formatInlineFoodName, pluralizeName } from '@domain/food/inflect-name';
 import type { MealSummary } from '@domain/recipe/meal-summary';
 import type { Recipe } from '@domain/recipe/recipe';
 import { CoverageBar } from '@presentation/base/recipes/coverage-bar';
-import { formatInlineFoodName } from '@presentation/base/recipes/format-inline-food-name';
 import { RecipeCover } from '@presentation/base/recipes/recipe-cover';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { RADIUS, SPACE } from '@presentation/base/theme/tokens';

@@ -40,6 +40,10 @@ export function ResultSections({
   const { query, date, isExhausted } = results;
 
   const isCurrent = date === today && query.mealType === filters.mealType && query.time === filters.time;
+  const outdatedText = strings.meals.describeOutdated(
+    query,
+    date === today ? null : formatNearDate(date, today),
+  );
   const searchAnyTime = (): void => onSearch({ mealType: query.mealType, time: null });
 
   return (
@@ -50,10 +54,7 @@ export function ResultSections({
             tone="caution"
             icon="time-outline"
             title={strings.meals.outdatedTitle}
-            message={strings.meals.describeOutdated(
-              query,
-              date === today ? null : formatNearDate(date, today),
-            )}
+            message={isOnline ? `${outdatedText} ${strings.meals.refreshHint}` : outdatedText}
           />
         </View>
       )}

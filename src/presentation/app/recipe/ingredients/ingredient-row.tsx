@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatAmount, formatShortAmount } from '@domain/amount/format-amount';
-import { formatFoodName } from '@domain/food/inflect-name';
+import { formatShortAmount } from '@domain/amount/format-amount';
+import { formatFoodName, formatInlineFoodName } from '@domain/food/inflect-name';
 import { isStaple } from '@domain/food/match-food';
 import type { IngredientStatus } from '@domain/recipe/ingredient-status';
-import { formatInlineFoodName } from '@presentation/base/recipes/format-inline-food-name';
 import { Badge } from '@presentation/base/widgets/badge';
 import { FoodRow } from '@presentation/base/widgets/food-row';
 import { Text } from '@presentation/base/widgets/text';
@@ -14,16 +13,11 @@ import type { Purchase } from './use-ingredient-list';
 import type { NeedActions } from './use-need-actions';
 
 /** Names the item that counts and its location, or else a substitute. */
-function formatCaption({ ingredient, item, shortfall, substitute }: IngredientStatus): string | null {
+function formatCaption({ ingredient, item, substitute }: IngredientStatus): string | null {
   if (item) {
-    const isOtherFood = item.normalizedName !== ingredient.normalizedName;
-    return [
-      isOtherFood && strings.recipe.describeItem(formatInlineFoodName(item.name)),
-      strings.terms.locations[item.location],
-      shortfall && strings.recipe.describeStock(formatShortAmount(item)),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    const location = strings.terms.locations[item.location];
+    const isSameFood = item.normalizedName === ingredient.normalizedName;
+    return isSameFood ? location : strings.recipe.describeItem(formatInlineFoodName(item.name), location);
   }
   if (substitute) return strings.recipe.describeSubstitute(formatInlineFoodName(substitute.name));
   return ingredient.optional && !isStaple(ingredient.name) ? strings.recipe.notInKitchen : null;
@@ -44,7 +38,7 @@ export function IngredientRow({ status, purchase, actions }: IngredientRowProps)
     <View role="group" aria-label={formatFoodName(ingredient.name)}>
       <FoodRow
         name={ingredient.name}
-        amount={formatAmount(ingredient)}
+        amount={formatShortAmount(ingredient)}
         details={
           <>
             {caption !== null && (
@@ -52,7 +46,9 @@ export function IngredientRow({ status, purchase, actions }: IngredientRowProps)
                 {caption}
               </Text>
             )}
-            {shortfall && <Badge tone="caution" label={strings.recipe.mayBeShort} />}
+            {item && shortfall && (
+              <Badge tone="caution" label={strings.recipe.describeLowStock(formatShortAmount(item))} />
+            )}
             {isPastBestBefore && <Badge tone="danger" label={strings.recipe.pastBestBefore} />}
             {(listStatus === 'amount-differs' || listStatus === 'unrelated') && (
               <Badge tone="info" label={strings.recipe.listStatuses[listStatus]} />

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatFoodName } from '@domain/food/inflect-name';
+import { formatAmounts } from '@domain/shopping/format-shopping-list';
 import { useLayout } from '@presentation/base/hooks/use-layout';
 import { useSingleFlight } from '@presentation/base/hooks/use-single-flight';
 import { createStylesHook } from '@presentation/base/theme/theme';
@@ -30,7 +31,12 @@ export function PurchaseActions({
   const { isNarrow } = useLayout();
   const [isConfirming, setIsConfirming] = useState(false);
   const name = formatFoodName(need.name);
-  const listLabel = listStatus === 'amount-differs' ? strings.recipe.updateList : strings.recipe.addToList;
+  // For food that is in the kitchen, the amount to buy can be less than the amount that the row shows.
+  const amountText = isInKitchen ? formatAmounts(need.amounts) : '';
+  const listLabel =
+    listStatus === 'amount-differs'
+      ? strings.recipe.updateList
+      : strings.recipe.describeAddToList(amountText);
 
   const markAsOwned = useSingleFlight(async () => {
     setIsConfirming(true);

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   },
   facts: {
     flexGrow: 1,
-    flexBasis: 120,
+    flexShrink: 1,
     minHeight: SIZE.touchTarget,
     justifyContent: 'center',
     gap: SPACE.xs,
