@@ -6,7 +6,7 @@ import once from 'lodash/once';
 import { Piscina } from 'piscina';
 import type { Box } from '@domain/scan/detection';
 import { expandBox } from '../box-geometry';
-import { cropImage } from '../crop-image';
+import { cropImage, transformImage } from '../crop-image';
 import type { FinderTask, ObjectFinding, RgbImage } from '../finder';
 import { LABELER_FILE_NAME, LOCALIZER_FILE_NAME } from '../model-files';
 import { createOnnxSession } from '../onnx-session';
