@@ -10,7 +10,7 @@ import { cropImage, transformImage } from '../crop-image';
 import type { FinderTask, ObjectFinding, RgbImage } from '../finder';
 import { LABELER_FILE_NAME, LOCALIZER_FILE_NAME } from '../model-files';
 import { createOnnxSession } from '../onnx-session';
-import { balanceColors, measureColor } from './color';
+import { balanceColors, measureColor, stretchContrast } from './color';
 import type { ClassScores } from './labeler-classes';
 import { LABELER_INPUT_SIZE, loadLabeler } from './load-labeler';
 import { type Proposal, proposeObjects } from './propose-objects';
