@@ -43,7 +43,7 @@ function listSuppliedNames(name: string): string[] {
   const food = findFood(name);
   if (!food) return [];
   const [, ...ancestors] = listLineage(food);
-  // Rice provides its own kind, white rice, which brown rice must not inherit.
+  // Thyme provides its own form, dried thyme, which lemon thyme must not inherit.
   const inheritedNames = ancestors.flatMap((ancestor) => [
     ancestor.name,
     ...ancestor.provides.filter((providedName) => !isKindOf(providedName, ancestor.name)),

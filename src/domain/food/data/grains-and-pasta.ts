@@ -16,7 +16,6 @@ export const GRAIN_AND_PASTA_GROUPS: readonly FoodGroup[] = [
     foods: {
       rice: {
         aliases: 'chawal',
-        provides: 'white rice',
         picture: 'rice',
         shelfLifeDays: 730,
         kinds: {

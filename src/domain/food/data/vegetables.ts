@@ -345,7 +345,6 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
     foods: {
       onion: {
         aliases: 'pyaz, pyaaz, kanda, cooking onion, piyaz',
-        provides: 'yellow onion',
         picture: 'onion',
         gramsPerPiece: 150,
         kinds: {
@@ -646,7 +645,6 @@ export const VEGETABLE_GROUPS: readonly FoodGroup[] = [
     foods: {
       mushroom: {
         aliases: 'mushroom cap, mixed mushroom',
-        provides: 'button mushroom',
         kinds: {
           'button mushroom': {
             aliases: 'white mushroom, closed cup mushroom, champignon, cultivated mushroom',
