@@ -3,14 +3,15 @@ import { defineConfig } from '@playwright/test';
 import { LOOPBACK_HOST } from './dev/emulator-settings';
 import { LOCAL_ENVIRONMENT } from './dev/local-environment';
 
-const EXPORT_PORT = 8090;
+const EXPORT_PORT = process.env.RUMMAGE_EXPORT_PORT ?? '8090';
+const EXPORT_DIRECTORY = `dist/${EXPORT_PORT}`;
 const EXPORT_URL = `http://${LOOPBACK_HOST}:${EXPORT_PORT}`;
 
 const exportServer = {
   cwd: 'dev',
   command: [
-    `npx expo export --platform web --max-workers ${availableParallelism()}`,
-    `npx sirv dist --single --quiet --host ${LOOPBACK_HOST} --port ${EXPORT_PORT}`,
+    `npx expo export --platform web --output-dir ${EXPORT_DIRECTORY} --max-workers ${availableParallelism()}`,
+    `npx sirv ${EXPORT_DIRECTORY} --single --quiet --host ${LOOPBACK_HOST} --port ${EXPORT_PORT}`,
   ].join(' && '),
   env: LOCAL_ENVIRONMENT,
   url: EXPORT_URL,
@@ -20,8 +21,8 @@ const exportServer = {
 /** The URL of a running dev entry, which is then tested instead of a production-mode export. */
 const runningServerUrl = process.env.RUMMAGE_WEB_URL;
 
-// Several runs can share a running server, and each one empties its output directory. Workers inherit the id.
-process.env.RUMMAGE_RUN_ID ??= runningServerUrl ? `browser-${process.pid}` : 'browser';
+// Each run empties its output directory, so concurrent runs need different ones. Workers inherit the id.
+process.env.RUMMAGE_RUN_ID ??= runningServerUrl ? `browser-${process.pid}` : `export-${EXPORT_PORT}`;
 
 export default defineConfig({
   testDir: 'test/browser',

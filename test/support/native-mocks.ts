@@ -25,3 +25,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 60 }),
   };
 });
+
+// jest-expo does not mock the native modules that expo-notifications loads on Android.
+jest.mock('expo-notifications', () => ({
+  AndroidAudioUsage: { ALARM: 4 },
+  AndroidImportance: { HIGH: 6 },
+  SchedulableTriggerInputTypes: { DATE: 'date' },
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+// The date picker requires native modules at import on Android. A string renders as a host component.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

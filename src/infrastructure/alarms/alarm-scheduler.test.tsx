@@ -2,18 +2,6 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createAlarmScheduler } from './alarm-scheduler';
 
-jest.mock('expo-notifications', () => ({
-  AndroidAudioUsage: { ALARM: 4 },
-  AndroidImportance: { HIGH: 6 },
-  SchedulableTriggerInputTypes: { DATE: 'date' },
-  cancelScheduledNotificationAsync: jest.fn(),
-  dismissNotificationAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  scheduleNotificationAsync: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  setNotificationHandler: jest.fn(),
-}));
-
 beforeEach(() => {
   jest.clearAllMocks();
   Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false });
