@@ -43,8 +43,6 @@ export interface ObjectFinding {
   box: Box;
   /** The localizer's score that the box holds one whole object. */
   objectness: number;
-  /** True when the edge of an analysis tile, and not of the object, bounds the box. */
-  isTruncated: boolean;
   classScores: ClassScores;
   color: HsvColor;
 }

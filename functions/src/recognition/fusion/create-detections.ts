@@ -10,7 +10,7 @@ import { LIMITS } from '@domain/validation/limits';
 import { getArea, getContainment, getOverlap, suppressDuplicates } from '../box-geometry';
 import type { FoodCandidate } from './food-candidate';
 
-const MIN_LISTED_CONFIDENCE = 0.25;
+export const MIN_LISTED_CONFIDENCE = 0.25;
 const MIN_RELATIVE_OBJECTNESS = 0.45;
 const MAX_UNSURE_COUNT = 5;
 export const MAX_ALTERNATIVE_COUNT = 3;

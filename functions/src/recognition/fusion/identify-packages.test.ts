@@ -83,6 +83,16 @@ describe('grouping text into packages', () => {
     ]);
   });
 
+  it('separates labels side by side inside one loose box', () => {
+    const looseBox = createObject(
+      createPixelBox(100, 100, 450, 300),
+      { container: 0.9 },
+      { objectness: 0.3 },
+    );
+    const findings = [looseBox, createLine('TUNA'), createLine('KETCHUP', { centerX: 450 })];
+    expect(listKeptNames(findings)).toEqual(['ketchup', 'tuna']);
+  });
+
   it('does not treat a shelf as a package', () => {
     const shelf = createObject(createPixelBox(50, 100, 700, 200), { furniture: 0.9 });
     const findings = [shelf, createLine('MILK'), createLine('KETCHUP', { centerX: 600 })];

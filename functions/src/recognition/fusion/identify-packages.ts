@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import partition from 'lodash/partition';
 import type { Food } from '@domain/food/food';
 import { listLineage } from '@domain/food/food-index';
@@ -8,7 +9,7 @@ import { FOOD_FAMILIES, NON_FOOD_WORDS } from './data/label-words';
 import { findMentions, type Mention } from './find-mentions';
 import type { FoodCandidate } from './food-candidate';
 import type { LabelLine } from './label-lines';
-import { isInSameColumn } from './line-layout';
+import { isInSameColumn, isParallel } from './line-layout';
 import { nameProduct } from './name-product';
 import { findPackage } from './object-roles';
 import { readPackSize } from './read-pack-size';
@@ -16,15 +17,35 @@ import { readPackSize } from './read-pack-size';
 /** Where no package was located, lines this many line heights apart are taken to be on one package. */
 const MAX_NAME_GAP = 1.5;
 const MAX_DETAIL_GAP = 3.5;
+/** A box with a lower objectness often spans several packages that stand side by side. */
+const SINGLE_PACKAGE_OBJECTNESS = 0.5;
 
 interface LocatedMention extends Mention {
-  packageBox: Box | undefined;
+  packageObject: ObjectFinding | undefined;
+}
+
+function isInsidePackage(textBox: Box, packageObject: ObjectFinding): boolean {
+  return getContainment(textBox, packageObject.box) > 0.7;
 }
 
 function isOnSamePackage(first: LocatedMention, second: LocatedMention): boolean {
   if (getOverlap(first.box, second.box) > 0.5) return true;
-  if (first.packageBox && second.packageBox) return getOverlap(first.packageBox, second.packageBox) > 0.8;
-  return isInSameColumn(first.line.geometry, second.line.geometry, MAX_NAME_GAP);
+  const firstLine = first.line.geometry;
+  const secondLine = second.line.geometry;
+
+  const packages = compact([first.packageObject, second.packageObject]);
+  if (packages.length === 0) return isInSameColumn(firstLine, secondLine, MAX_NAME_GAP);
+  const commonPackage = packages.find(
+    (object) => isInsidePackage(first.box, object) && isInsidePackage(second.box, object),
+  );
+  if (commonPackage === undefined) return false;
+
+  const isSinglePackage =
+    commonPackage.objectness >= SINGLE_PACKAGE_OBJECTNESS &&
+    packages.every((object) => object === commonPackage);
+  return isSinglePackage
+    ? isParallel(firstLine, secondLine)
+    : isInSameColumn(firstLine, secondLine, Infinity);
 }
 
 function groupByPackage(mentions: readonly LocatedMention[]): LocatedMention[][] {
@@ -40,12 +61,12 @@ function groupByPackage(mentions: readonly LocatedMention[]): LocatedMention[][]
 
 function listPackageLines(
   head: Mention,
-  packageBox: Box | undefined,
+  packageObject: ObjectFinding | undefined,
   lines: readonly LabelLine[],
 ): LabelLine[] {
   return lines.filter((line) =>
-    packageBox
-      ? getContainment(line.box, packageBox) > 0.7
+    packageObject
+      ? isInsidePackage(line.box, packageObject)
       : isInSameColumn(head.line.geometry, line.geometry, MAX_DETAIL_GAP),
   );
 }
@@ -65,13 +86,13 @@ export function identifyPackages(
 ): FoodCandidate[] {
   const mentions = findMentions(lines).map((mention) => ({
     ...mention,
-    packageBox: findPackage(mention.box, objects)?.box,
+    packageObject: findPackage(mention.box, objects),
   }));
   return groupByPackage(mentions).flatMap((group) => {
     const product = nameProduct(group);
     if (product === null) return [];
     const packageObject = findPackage(product.head.box, objects);
-    const packageLines = listPackageLines(product.head, packageObject?.box, lines);
+    const packageLines = listPackageLines(product.head, packageObject, lines);
     if (packageLines.some((line) => line.words.some((word) => NON_FOOD_WORDS.has(word)))) return [];
     return {
       food: generalizeVariety(product.food),

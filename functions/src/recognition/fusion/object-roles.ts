@@ -3,9 +3,10 @@ import type { Box } from '@domain/scan/detection';
 import { getArea, getContainment } from '../box-geometry';
 import type { ObjectFinding } from '../finder';
 
+const MIN_PACKAGE_OBJECTNESS = 0.23;
 const MIN_PACKAGE_RATING = 0.08;
 /** Text this much smaller than an object is on something else inside it, such as a jar on a shelf. */
-const MAX_PACKAGE_TO_TEXT_AREA_RATIO = 80;
+const MAX_PACKAGE_TO_TEXT_AREA_RATIO = 50;
 
 export function getPackageScore({ classScores }: ObjectFinding): number {
   const { packagedGoods, bottle, tinCan, box, container, drink } = classScores;
@@ -26,7 +27,7 @@ function ratePackage(object: ObjectFinding): number {
 export function findPackage(textBox: Box, objects: readonly ObjectFinding[]): ObjectFinding | undefined {
   const candidates = objects.filter(
     (object) =>
-      !object.isTruncated &&
+      object.objectness >= MIN_PACKAGE_OBJECTNESS &&
       getContainment(textBox, object.box) >= 0.75 &&
       getArea(object.box) <= getArea(textBox) * MAX_PACKAGE_TO_TEXT_AREA_RATIO &&
       ratePackage(object) >= MIN_PACKAGE_RATING,

@@ -3,7 +3,7 @@ import uniq from 'lodash/uniq';
 import type { Box, Detection, UnnamedObject } from '@domain/scan/detection';
 import { getOverlap, suppressDuplicates } from '../box-geometry';
 import type { ObjectFinding } from '../finder';
-import { MAX_ALTERNATIVE_COUNT } from './create-detections';
+import { MAX_ALTERNATIVE_COUNT, MIN_LISTED_CONFIDENCE } from './create-detections';
 import type { FoodCandidate } from './food-candidate';
 import { getFixtureScore, getPackageScore } from './object-roles';
 
@@ -32,9 +32,17 @@ export function selectUnnamedObjects(
   produce: readonly FoodCandidate[],
   detections: readonly Detection[],
 ): UnnamedObject[] {
+  // One more tomato in a heap of listed tomatoes needs no question, even if it was not counted.
+  const repeats = produce.filter(
+    ({ food, confidence }) =>
+      confidence >= MIN_LISTED_CONFIDENCE && detections.some(({ name }) => name === food.name),
+  );
   const namedBoxes = detections.flatMap(({ boxes }) => boxes);
   const unnamed = objects.filter(
-    (object) => rateObject(object) >= MIN_RATING && !namedBoxes.some((box) => isOverlapping(box, object.box)),
+    (object) =>
+      rateObject(object) >= MIN_RATING &&
+      !repeats.some(({ box }) => box === object.box) &&
+      !namedBoxes.some((box) => isOverlapping(box, object.box)),
   );
   return suppressDuplicates(
     sortBy(unnamed, (object) => -rateObject(object)),

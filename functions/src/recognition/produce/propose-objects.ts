@@ -10,15 +10,13 @@ const LOCALIZER_INPUT_SIZE: ImageSize = { width: 192, height: 192 };
 /** Fractions of the photo's long edge. The localizer misses objects that are small in its input. */
 const TILE_SCALES = [1, 0.55, 0.3];
 const TILE_OVERLAP = 0.3;
-/** A box that a tile's edge truncates is usually part of a larger object, or background. */
-const TRUNCATION_PENALTY = 0.35;
-const MIN_OBJECTNESS = 0.1;
+const MIN_OBJECTNESS = 0.15;
 const MIN_TILE_PIXELS = 64;
 const MIN_OBJECT_PIXELS = 12;
 const DUPLICATE_IOU = 0.7;
-const MAX_PROPOSAL_COUNT = 64;
+const MAX_PROPOSAL_COUNT = 56;
 
-export type Proposal = Pick<ObjectFinding, 'box' | 'objectness' | 'isTruncated'>;
+export type Proposal = Pick<ObjectFinding, 'box' | 'objectness'>;
 
 function getShorterSide(box: Box, { width, height }: ImageSize): number {
   return Math.min(box.width * width, box.height * height);
@@ -35,16 +33,14 @@ async function localizeTile(
   const edges = outputs['TFLite_Detection_PostProcess']?.data as Float32Array;
   const scores = outputs['TFLite_Detection_PostProcess:2']?.data as Float32Array;
 
-  return Array.from(scores, (score, index) => {
+  const tileProposals = Array.from(scores, (objectness, index) => {
     const [top = 0, left = 0, bottom = 0, right = 0] = edges.subarray(index * 4, index * 4 + 4);
-    const box = createBox(left, top, right, bottom);
-    const isTruncated = isTruncatedByTile(box, tile);
-    return {
-      box: convertToPhotoBox(box, tile),
-      objectness: isTruncated ? score * TRUNCATION_PENALTY : score,
-      isTruncated,
-    };
+    return { box: createBox(left, top, right, bottom), objectness };
   });
+  // A truncated box is background, or part of an object that a larger tile shows whole.
+  return tileProposals
+    .filter(({ box }) => !isTruncatedByTile(box, tile))
+    .map(({ box, objectness }) => ({ box: convertToPhotoBox(box, tile), objectness }));
 }
 
 /** Returns the boxes most likely to hold an object, best first. */

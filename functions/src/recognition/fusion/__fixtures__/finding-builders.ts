@@ -43,7 +43,6 @@ export function createObject(
     kind: 'object',
     box,
     objectness: 0.8,
-    isTruncated: false,
     classScores: { ...mapValues(LABELER_CLASS_INDEXES, () => 0), ...scores },
     color: { hue: 45, saturation: 0.6, value: 0.8 },
     ...overrides,
