@@ -8,6 +8,7 @@ import {
 import { addPlannedRecipe, planDinner } from '@domain/shopping/__fixtures__/shopping-actions';
 import { test } from '../support/browser-test';
 import { createProfile, readRows, seedRows } from '../support/household-rows';
+import { getButton } from '../support/locators';
 
 const MONDAY = '2026-07-13';
 const THURSDAY = '2026-07-16';
@@ -19,10 +20,6 @@ const ragu = buildRecipe('Ragu', [buildIngredient('tomato', 350, 'g')]);
 
 const baseRows = buildRows({ profile: [createProfile()], recipes: [pizza, ragu] });
 const twoDinnerRows = planDinner(planDinner(baseRows, pizza, THURSDAY), ragu, FRIDAY);
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 function getDinnerSlot(page: Page, weekday: string) {
   return getButton(page, new RegExp(`${weekday} dinner, .*:`));

@@ -8,17 +8,14 @@ import {
 import { addLine, addRecipe, checkAllItems } from '@domain/shopping/__fixtures__/shopping-actions';
 import { test } from '../support/browser-test';
 import { createProfile, readRows } from '../support/household-rows';
+import { getButton } from '../support/locators';
 
 const FRUIT_NAMES = ['apple', 'banana', 'lemon'];
 
 const baseRows = buildRows({ profile: [createProfile()] });
 const fruitRows = FRUIT_NAMES.reduce((rows, name) => addLine(rows, name, 2, 'pcs'), baseRows);
 const pancakes = buildRecipe('Pancakes', [buildIngredient('milk', 200, 'ml')]);
-const milkRows = addRecipe(baseRows, pancakes);
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
+const milkRows = addRecipe({ ...baseRows, recipes: [pancakes] }, pancakes);
 
 async function getCenter(locator: Locator) {
   await locator.hover();

@@ -142,9 +142,12 @@ export function addRecipeNeeds(
 
 /** True when `addRecipeNeeds` would neither create a row nor change a row's amounts. */
 export function areNeedsListed(rows: ShoppingRows, needs: readonly RecipeNeed[]): boolean {
-  const dryRunItems = applyNeeds(rows, needs, { createId: () => '', now: 0 });
-  return difference(dryRunItems, rows.shopping).every((item) => {
-    const storedItem = rows.shopping.find(({ id }) => id === item.id);
+  // Rows of other foods cannot change, and excluding them keeps the dry run fast on a long list.
+  const neededNames = new Set(needs.map((need) => need.normalizedName));
+  const shopping = rows.shopping.filter((item) => neededNames.has(item.normalizedName));
+  const dryRunItems = applyNeeds({ shopping, plan: rows.plan }, needs, { createId: () => '', now: 0 });
+  return difference(dryRunItems, shopping).every((item) => {
+    const storedItem = shopping.find(({ id }) => id === item.id);
     return storedItem !== undefined && isEqual(listItemAmounts(storedItem), listItemAmounts(item));
   });
 }
