@@ -10,6 +10,7 @@ import { useLayout } from '@presentation/base/hooks/use-layout';
 import type { TabParams } from './routes';
 import { renderScreenBoundary } from './screen-boundary';
 import { TabBar } from './tab-bar';
+import { TabScene } from './tab-scene';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -20,7 +21,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={renderScreenBoundary}
+      screenLayout={(props) => <TabScene>{renderScreenBoundary(props)}</TabScene>}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Kitchen" component={KitchenScreen} />

@@ -34,7 +34,7 @@ export const InventoryRow = memo(function InventoryRow({
 }: InventoryRowProps): ReactElement {
   const amount = formatAmount(item);
   const freshness = item.bestBefore === null ? null : describeFreshness(item.bestBefore, today);
-  const label = [formatFoodName(item.name), amount, freshness?.label].filter(Boolean).join(', ');
+  const label = [formatFoodName(item.name), freshness?.label, amount].filter(Boolean).join(', ');
   const deleteItem = useCallback(() => onDelete(item), [item, onDelete]);
 
   return (

@@ -16,7 +16,11 @@ export function PasteCard({ form }: { form: RecipeForm }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      <Pressable label={strings.recipeForm.paste} onPress={() => setIsSheetOpen(true)} style={styles.card}>
+      <Pressable
+        label={`${strings.recipeForm.paste}, ${strings.recipeForm.pasteHint}`}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.card}
+      >
         <Picture id="notebook" size={36} />
         <View style={styles.texts}>
           <Text variant="heading" color="primary">

@@ -28,7 +28,7 @@ export function ReviewEditor({
   onSubmit: () => void;
 }): ReactElement {
   const { photos, photo, selectedRowId, selectPhoto, selectRow } = usePhotoSelection();
-  const { isPinned, photoStyle, bodyStyle } = usePhotoLayout();
+  const { isPinned, photoStyle, bodyStyle } = usePhotoLayout(photo);
   const [sheet, setSheet] = useState<ReviewSheet | null>(null);
   const [scrollTarget, setScrollTarget] = useState<{ rowId: string } | null>(null);
   const revealRow = useCallback((rowId: string) => setScrollTarget({ rowId }), []);

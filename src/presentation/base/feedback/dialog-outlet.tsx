@@ -1,11 +1,9 @@
 import { useEffect, useId, type ReactElement } from 'react';
-import { createStore, useStore } from 'zustand';
+import { useStore } from 'zustand';
 import { SheetFrame } from '@presentation/base/layout/sheet-frame';
 import { Button } from '@presentation/base/widgets/button';
 import { Text } from '@presentation/base/widgets/text';
-import { dialogStore } from './dialog';
-
-const outletIdsStore = createStore<readonly string[]>(() => []);
+import { dialogStore, outletIdsStore } from './dialog';
 
 /**
  * Renders the open dialog. The root and every Sheet mount an outlet, and only the newest one renders,

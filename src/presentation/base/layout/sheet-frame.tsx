@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { Text } from '@presentation/base/widgets/text';
 import { strings } from '@presentation/i18n/strings';
 
 const SLIDE_DISTANCE = 48;
+const DOUBLE_TAP_INTERVAL_MS = 250;
 
 export interface SheetProps {
   title: string;
@@ -26,6 +27,13 @@ export function SheetFrame({ title, onClose, header, footer, children }: SheetPr
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
+
+  // The second half of a double tap would otherwise land on whatever appears under the finger.
+  const [isBlockingTaps, setIsBlockingTaps] = useState(true);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsBlockingTaps(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeout);
+  }, []);
 
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withTiming(1, { duration: MOTION_DURATION_MS })), [progress]);
@@ -83,6 +91,7 @@ export function SheetFrame({ title, onClose, header, footer, children }: SheetPr
           </ScrollView>
           {footer ? <View style={styles.pinned}>{footer}</View> : null}
         </Animated.View>
+        {isBlockingTaps && <View collapsable={false} style={styles.tapBlocker} />}
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -92,6 +101,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   window: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   wideWindow: { justifyContent: 'center' },
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  tapBlocker: { position: 'absolute', inset: 0 },
   panel: {
     flexShrink: 1,
     width: '100%',

@@ -25,7 +25,7 @@ export const DISH_PICTURES: Record<DishFamily, PictureId> = {
   smoothie: 'soda',
   soup: 'stew',
   stew: 'stew',
-  'stir-fry': 'takeout-box',
+  'stir-fry': 'shallow-pan',
   taco: 'taco',
   toast: 'bread',
   wrap: 'burrito',

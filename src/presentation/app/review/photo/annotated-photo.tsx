@@ -109,7 +109,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADIUS.sm,
     borderWidth: 2,
     borderColor: colors.onMedia,
-    boxShadow: `0 0 3px ${colors.scrim}`,
+    boxShadow: `0 0 2px 1px ${colors.scrim}`,
   },
   uncheckedBox: { borderStyle: 'dashed', borderWidth: 1.5 },
   selectedBox: {
