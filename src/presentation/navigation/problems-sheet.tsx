@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '@presentation/base/hooks/use-session';
-import { Sheet } from '@presentation/base/layout/sheet';
+import { DialogSheet } from '@presentation/base/layout/dialog-sheet';
 import { Banner } from '@presentation/base/widgets/banner';
 import { Button } from '@presentation/base/widgets/button';
 import { strings } from '@presentation/i18n/strings';
@@ -13,7 +13,7 @@ export function ProblemsSheet(): ReactElement | null {
   if (messages.length === 0) return null;
 
   return (
-    <Sheet
+    <DialogSheet
       title={strings.errors.problemsTitle}
       onClose={session.dismissProblems}
       footer={<Button label={strings.common.done} onPress={session.dismissProblems} />}
@@ -21,6 +21,6 @@ export function ProblemsSheet(): ReactElement | null {
       {messages.map((message) => (
         <Banner key={message} tone="caution" icon="warning-outline" title={message} />
       ))}
-    </Sheet>
+    </DialogSheet>
   );
 }

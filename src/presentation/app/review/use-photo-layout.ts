@@ -1,6 +1,5 @@
-import { useSyncExternalStore } from 'react';
-import { Keyboard, useWindowDimensions, type ViewStyle } from 'react-native';
-import type { Unsubscribe } from '@core/unsubscribe';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { useIsKeyboardVisible } from '@presentation/base/hooks/use-is-keyboard-visible';
 import { useLayout } from '@presentation/base/hooks/use-layout';
 import { SPACE } from '@presentation/base/theme/tokens';
 import { fitSize, type Size } from './photo/photo-geometry';
@@ -10,14 +9,6 @@ const MIN_PHOTO_HEIGHT = 160;
 // Below this, a pinned photo would leave too little room for the rows.
 const MIN_HEIGHT_FOR_PINNING = 640;
 
-function observeKeyboard(listener: () => void): Unsubscribe {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', listener),
-    Keyboard.addListener('keyboardDidHide', listener),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
-
 /** The photo stays in view beside or above the rows where there is room, and otherwise scrolls with them. */
 export function usePhotoLayout(photo: Size | undefined): {
   isPinned: boolean;
@@ -26,7 +17,7 @@ export function usePhotoLayout(photo: Size | undefined): {
 } {
   const { isWide } = useLayout();
   const { width, height, fontScale } = useWindowDimensions();
-  const isKeyboardVisible = useSyncExternalStore(observeKeyboard, () => Keyboard.isVisible());
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   if (isWide) {
     return {

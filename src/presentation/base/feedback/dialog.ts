@@ -21,9 +21,6 @@ interface OpenDialog extends DialogText {
 
 export const dialogStore = createStore<OpenDialog | null>(() => null);
 
-/** The mounted DialogOutlets, oldest first: the root's, then one for each open Sheet. */
-export const outletIdsStore = createStore<readonly string[]>(() => []);
-
 /** Asks a question. Resolves to the chosen value, or to null when the dialog is dismissed. */
 export function showDialog<const Value>({
   choices,

@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ToastManager from 'toastify-react-native';
+import { useStore } from 'zustand';
+import { useIsKeyboardVisible } from '@presentation/base/hooks/use-is-keyboard-visible';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { RADIUS, SIZE, SPACE } from '@presentation/base/theme/tokens';
 import { Icon } from '@presentation/base/widgets/icon';
@@ -9,20 +11,20 @@ import { IconButton } from '@presentation/base/widgets/icon-button';
 import { Pressable } from '@presentation/base/widgets/pressable';
 import { Text } from '@presentation/base/widgets/text';
 import { strings } from '@presentation/i18n/strings';
-import { hideToast, type ToastAction } from './toast';
+import { hideToast, infoToastStore, type ToastAction } from './toast';
 
 // These clear the header, and the tab bar with its floating buttons or a two-line footer.
 const TOP_OFFSET = 72;
 const BOTTOM_OFFSET = 140;
 
-interface ToastContent {
-  text1?: string;
-  props?: { action?: ToastAction };
+interface ToastCardProps {
+  message: string | undefined;
+  action?: ToastAction;
+  isError?: boolean;
 }
 
-function ToastCard({ text1, props, isError }: ToastContent & { isError: boolean }): ReactElement {
+function ToastCard({ message, action, isError = false }: ToastCardProps): ReactElement {
   const styles = useStyles();
-  const action = props?.action;
   const color = isError ? 'danger' : 'onInverse';
 
   function runAction(): void {
@@ -34,7 +36,7 @@ function ToastCard({ text1, props, isError }: ToastContent & { isError: boolean 
     <View style={[styles.card, isError && styles.errorCard]}>
       {isError && <Icon name="alert-circle" color={color} />}
       <Text color={color} style={styles.message}>
-        {text1}
+        {message}
       </Text>
       {action && (
         <Pressable label={action.label} onPress={runAction} style={styles.action}>
@@ -55,11 +57,33 @@ function ToastCard({ text1, props, isError }: ToastContent & { isError: boolean 
 }
 
 const TOAST_RENDERERS = {
-  info: ({ text1, props }: ToastContent): ReactElement => (
-    <ToastCard text1={text1} props={props} isError={false} />
-  ),
-  error: ({ text1 }: ToastContent): ReactElement => <ToastCard text1={text1} isError />,
+  error: ({ text1 }: { text1?: string }): ReactElement => <ToastCard message={text1} isError />,
 };
+
+function InfoToast(): ReactElement | null {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useStore(infoToastStore);
+  const isKeyboardVisible = useIsKeyboardVisible();
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timeout = setTimeout(hideToast, toast.durationMs);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  if (!toast) return null;
+
+  // The keyboard covers the bottom position, and only the header is certain not to hold the focused field.
+  const position = isKeyboardVisible
+    ? { top: insets.top + SPACE.sm }
+    : { bottom: insets.bottom + BOTTOM_OFFSET };
+  return (
+    <View style={[styles.infoToast, position]}>
+      <ToastCard message={toast.message} action={toast.action} />
+    </View>
+  );
+}
 
 export function ToastOutlet(): ReactElement {
   const styles = useStyles();
@@ -72,14 +96,15 @@ export function ToastOutlet(): ReactElement {
         useModal={false}
         showProgressBar={false}
         topOffset={insets.top + TOP_OFFSET}
-        bottomOffset={insets.bottom + BOTTOM_OFFSET}
       />
+      <InfoToast />
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ colors, shadows }) => ({
   region: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  infoToast: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' },
   card: {
     width: '92%',
     maxWidth: SIZE.sheetWidth,

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   TextInput as NativeTextInput,
   View,
@@ -8,6 +8,7 @@ import { createStylesHook, useTheme } from '@presentation/base/theme/theme';
 import { SPACE } from '@presentation/base/theme/tokens';
 import { TYPOGRAPHY } from '@presentation/base/theme/typography';
 import { Icon, type IconName } from '@presentation/base/widgets/icon';
+import { useRevealField } from './form-scroll-view';
 import { useInputFrameStyles } from './input-frame';
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -33,9 +34,15 @@ export function TextInput({
   const frameStyles = useInputFrameStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useRef<View>(null);
+  const revealField = useRevealField(frameRef, isFocused);
 
   return (
-    <View style={[frameStyles.frame, isFocused && frameStyles.focused, isInvalid && frameStyles.invalid]}>
+    <View
+      ref={frameRef}
+      onLayout={revealField}
+      style={[frameStyles.frame, isFocused && frameStyles.focused, isInvalid && frameStyles.invalid]}
+    >
       {icon && <Icon name={icon} color="muted" />}
       <NativeTextInput
         {...props}

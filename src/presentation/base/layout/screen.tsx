@@ -1,7 +1,8 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView, type FormScrollViewProps } from '@presentation/base/forms/form-scroll-view';
 import { useLayout } from '@presentation/base/hooks/use-layout';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { SIZE, SPACE } from '@presentation/base/theme/tokens';
@@ -47,18 +48,9 @@ export function Screen({ header, footer, hasColumns = false, children }: ScreenP
 }
 
 /** The scrolling body of a Screen, with the page's margins. */
-export function ScreenScrollView({
-  contentContainerStyle,
-  ...props
-}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
+export function ScreenScrollView({ contentContainerStyle, ...props }: FormScrollViewProps): ReactElement {
   const styles = useStyles();
-  return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      {...props}
-      contentContainerStyle={[styles.scrollContent, contentContainerStyle]}
-    />
-  );
+  return <FormScrollView {...props} contentContainerStyle={[styles.scrollContent, contentContainerStyle]} />;
 }
 
 const useStyles = createStylesHook(({ colors }) => ({

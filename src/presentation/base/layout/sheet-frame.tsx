@@ -1,7 +1,8 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from '@presentation/base/forms/form-scroll-view';
 import { useLayout } from '@presentation/base/hooks/use-layout';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { MOTION_DURATION_MS, RADIUS, SIZE, SPACE } from '@presentation/base/theme/tokens';
@@ -22,7 +23,7 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-/** A modal panel: at the bottom edge on a phone, and centered in a wide window. */
+/** A backdrop and a panel: at the bottom edge on a phone, and centered in a wide window. */
 export function SheetFrame({ title, onClose, header, footer, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -35,6 +36,11 @@ export function SheetFrame({ title, onClose, header, footer, children }: SheetPr
     return () => clearTimeout(timeout);
   }, []);
 
+  // KeyboardAvoidingView ignores a keyboard that opened before it was mounted.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withTiming(1, { duration: MOTION_DURATION_MS })), [progress]);
   const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -43,57 +49,47 @@ export function SheetFrame({ title, onClose, header, footer, children }: SheetPr
   }));
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.window, isWide && styles.wideWindow, { paddingTop: insets.top + SPACE.xxl }]}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.window, isWide && styles.wideWindow, { paddingTop: insets.top + SPACE.xxl }]}
+      <Animated.View
+        style={[styles.backdrop, fadeStyle]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.panel,
+          isWide ? styles.widePanel : { paddingBottom: insets.bottom + SPACE.lg },
+          slideStyle,
+        ]}
       >
-        <Animated.View
-          style={[styles.backdrop, fadeStyle]}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.panel,
-            isWide ? styles.widePanel : { paddingBottom: insets.bottom + SPACE.lg },
-            slideStyle,
-          ]}
-        >
-          <View style={styles.titleRow}>
-            <Text
-              variant="title"
-              role="heading"
-              aria-level={2}
-              maxFontSizeMultiplier={1.5}
-              style={styles.title}
-            >
-              {title}
-            </Text>
-            <IconButton
-              label={strings.common.close}
-              icon="close"
-              variant="plain"
-              color="muted"
-              onPress={onClose}
-            />
-          </View>
-          {header ? <View style={styles.pinned}>{header}</View> : null}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
-          {footer ? <View style={styles.pinned}>{footer}</View> : null}
-        </Animated.View>
-        {isBlockingTaps && <View collapsable={false} style={styles.tapBlocker} />}
-      </KeyboardAvoidingView>
-    </Modal>
+        <View style={styles.titleRow}>
+          <Text
+            variant="title"
+            role="heading"
+            aria-level={2}
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          <IconButton
+            label={strings.common.close}
+            icon="close"
+            variant="plain"
+            color="muted"
+            onPress={onClose}
+          />
+        </View>
+        {header ? <View style={styles.pinned}>{header}</View> : null}
+        <FormScrollView contentContainerStyle={styles.body}>{children}</FormScrollView>
+        {footer ? <View style={styles.pinned}>{footer}</View> : null}
+      </Animated.View>
+      {isBlockingTaps && <View collapsable={false} style={styles.tapBlocker} />}
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Photo } from '@domain/scan/photo-source';
+import { ModalWindow } from '@presentation/base/layout/modal-window';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { SPACE } from '@presentation/base/theme/tokens';
 import { IconButton } from '@presentation/base/widgets/icon-button';
@@ -25,13 +26,11 @@ export function PhotoViewer({
   const zoom = isZoomed ? ZOOM_FACTOR : 1;
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={strings.review.photo}
-      onRequestClose={onClose}
-    >
-      <View style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <ModalWindow label={strings.review.photo} onClose={onClose}>
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+      >
         <View style={styles.toolbar}>
           <IconButton label={strings.common.close} icon="close" onPress={onClose} />
           <Text variant="caption" color="muted" align="center" style={styles.fill}>
@@ -54,7 +53,7 @@ export function PhotoViewer({
           </ScrollView>
         </ScrollView>
       </View>
-    </Modal>
+    </ModalWindow>
   );
 }
 
