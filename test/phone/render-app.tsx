@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { renderAsync } from '@testing-library/react-native';
+import { fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { startAppServices } from '@application/app-services';
 import { createSuccess } from '@core/result';
@@ -36,6 +36,10 @@ function createObserver(value) {
     listener(value);
     return () => {};
   };
+}
+
+export async function pressControl(label) {
+  await fireEventAsync.press(await screen.findByLabelText(label));
 }
 
 /** Renders the whole app at `path`, on the real sync engine with in-memory storage and server. */

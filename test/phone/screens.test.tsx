@@ -1,10 +1,10 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
 import { openSettings } from 'expo-linking';
 import { strings } from '@presentation/i18n/strings';
 import { createDemoKitchen } from '../../dev/demo-kitchen/demo-kitchen';
 import { DEMO_RECIPES } from '../../dev/demo-kitchen/demo-recipes';
-import { renderApp } from './render-app';
+import { pressControl, renderApp } from './render-app';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: () => 'rummage://', openSettings: jest.fn() }));
@@ -15,10 +15,6 @@ const RECIPE_PATH = `recipes/${DEMO_RECIPES.curry.id}`;
 
 function setCameraPermission(granted) {
   useCameraPermissions.mockReturnValue([{ granted }, jest.fn(), jest.fn()]);
-}
-
-async function pressControl(label) {
-  await fireEventAsync.press(await screen.findByLabelText(label));
 }
 
 beforeEach(() => setCameraPermission(true));

@@ -40,4 +40,8 @@ jest.mock('expo-notifications', () => ({
 }));
 
 // The date picker requires native modules at import on Android. A string renders as a host component.
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 import type { AppAdapters } from '@application/app-adapters';
 import type { Camera } from '@application/scan/camera';
@@ -12,6 +11,7 @@ import { createAuthService } from '@infrastructure/firebase/auth-service';
 import type { FirebaseClient } from '@infrastructure/firebase/firebase-client';
 import { createMealSuggester } from '@infrastructure/firebase/meal-suggester';
 import { createPhotoScanner } from '@infrastructure/firebase/photo-scanner';
+import { createId } from '@infrastructure/ids/create-id';
 import { openHouseholdRepository } from '@infrastructure/sync/open-household-repository';
 import { strings } from '@presentation/i18n/strings';
 
@@ -34,7 +34,7 @@ export function createAdapters({ firebase, idTokenProvider, camera }: EntryDepen
     photoScanner: createPhotoScanner(firebase.functions),
     preferences: AsyncStorage,
     saveJsonFile,
-    createId: randomUUID,
+    createId,
     getTimeZone: () => getCalendars()[0].timeZone,
     openRepository: (userId) =>
       openHouseholdRepository({ firestore: firebase.firestore, userId, connectivity }),

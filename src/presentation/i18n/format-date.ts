@@ -1,4 +1,4 @@
-import { parseLocalDate, type LocalDate } from '@domain/calendar/local-date';
+import type { LocalDate } from '@domain/calendar/local-date';
 
 const DATE_STYLES = {
   short: { month: 'short', day: 'numeric' },
@@ -15,9 +15,11 @@ const formatters = new Map<DateStyle, Intl.DateTimeFormat>();
 
 /** Formats in the device's locale. */
 export function formatDate(date: LocalDate, style: DateStyle): string {
-  const formatter = formatters.get(style) ?? new Intl.DateTimeFormat(undefined, DATE_STYLES[style]);
+  // A formatter keeps the time zone that it was constructed in, so a cached one must not use the device's.
+  const formatter =
+    formatters.get(style) ?? new Intl.DateTimeFormat(undefined, { ...DATE_STYLES[style], timeZone: 'UTC' });
   formatters.set(style, formatter);
-  return formatter.format(parseLocalDate(date));
+  return formatter.format(new Date(`${date}T00:00:00Z`));
 }
 
 /** Leaves out the year when it is the current one. */

@@ -10,6 +10,8 @@ import { Pressable } from '@presentation/base/widgets/pressable';
 import { Text } from '@presentation/base/widgets/text';
 import { strings } from '@presentation/i18n/strings';
 
+const RAIL_WIDTH = 216;
+
 const TABS = [
   { name: 'Kitchen', icon: 'file-tray-stacked' },
   { name: 'Meals', icon: 'restaurant' },
@@ -22,7 +24,20 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { isWide } = useLayout();
-  const insetStyle = isWide ? { paddingTop: insets.top + SPACE.xl } : { paddingBottom: insets.bottom };
+  const insetStyle = isWide
+    ? {
+        width: RAIL_WIDTH + insets.left,
+        paddingTop: insets.top + SPACE.xl,
+        paddingLeft: insets.left + SPACE.md,
+      }
+    : { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
+
+  function selectTab(name: string): void {
+    // useScrollToTop listens for this event.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    const event = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(name);
+  }
 
   return (
     <View role="navigation" style={[isWide ? styles.rail : styles.bar, insetStyle]}>
@@ -41,7 +56,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role="tab"
               label={strings.screenTitles[name]}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => selectTab(name)}
               style={isWide ? [styles.railTab, isSelected && styles.selectedRailTab] : styles.barTab}
             >
               <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
@@ -66,7 +81,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   barTabs: { flexDirection: 'row' },
   barTab: { flex: 1, minHeight: 58, alignItems: 'center', justifyContent: 'center', gap: 2 },
   rail: {
-    width: 216,
     gap: SPACE.xxl,
     paddingHorizontal: SPACE.md,
     borderRightWidth: 1,

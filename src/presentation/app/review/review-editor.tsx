@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { toTypedFood } from '@domain/inventory/typed-food';
 import type { ParsedLine } from '@domain/parsing/parse-line';
-import type { ReviewRow, ScanSession } from '@domain/scan/scan-session';
+import type { ScanSession } from '@domain/scan/scan-session';
 import { listKeptRows } from '@domain/scan/submit-session';
 import { Screen } from '@presentation/base/layout/screen';
 import { StackHeader } from '@presentation/base/layout/stack-header';
@@ -10,7 +10,9 @@ import { QuickAddField } from '@presentation/base/quick-add/quick-add-field';
 import { Button } from '@presentation/base/widgets/button';
 import { strings } from '@presentation/i18n/strings';
 import { LocationChip } from './location-chip';
+import type { PhotoAnnotations } from './photo/annotated-photo';
 import { PhotoPanel } from './photo/photo-panel';
+import { PhotoViewer } from './photo/photo-viewer';
 import { ReviewList } from './review-list';
 import { AddPhoto } from './sections/add-photo';
 import { UnnamedStrip } from './sections/unnamed-strip';
@@ -30,6 +32,8 @@ export function ReviewEditor({
   const { photos, photo, selectedRowId, selectPhoto, selectRow } = usePhotoSelection();
   const { isPinned, photoStyle, bodyStyle } = usePhotoLayout(photo);
   const [sheet, setSheet] = useState<ReviewSheet | null>(null);
+  // Not the panel's state, because the panel remounts when the keyboard opens or closes.
+  const [isPhotoEnlarged, setIsPhotoEnlarged] = useState(false);
   const [scrollTarget, setScrollTarget] = useState<{ rowId: string } | null>(null);
   const revealRow = useCallback((rowId: string) => setScrollTarget({ rowId }), []);
   const actions = useReviewActions({ selectRow, revealRow, openSheet: setSheet });
@@ -40,20 +44,27 @@ export function ReviewEditor({
     return true;
   }
 
-  function findRow(row: ReviewRow): void {
-    selectRow(row);
-    revealRow(row.id);
-  }
+  const annotations: PhotoAnnotations = {
+    rows: session.rows,
+    selectedRowId,
+    onSelectRow(row) {
+      setIsPhotoEnlarged(false);
+      selectRow(row);
+      revealRow(row.id);
+    },
+    onSelectSpot(region) {
+      setIsPhotoEnlarged(false);
+      setSheet({ type: 'spot', region });
+    },
+  };
 
   const photoPanel = photo && (
     <PhotoPanel
+      {...annotations}
       photo={photo}
       photos={photos}
-      rows={session.rows}
-      selectedRowId={selectedRowId}
       onSelectPhoto={selectPhoto}
-      onSelectRow={findRow}
-      onSelectSpot={(region) => setSheet({ type: 'spot', region })}
+      onEnlarge={() => setIsPhotoEnlarged(true)}
       style={photoStyle}
     />
   );
@@ -108,6 +119,9 @@ export function ReviewEditor({
           </ReviewList>
         </View>
       </View>
+      {photo && isPhotoEnlarged && (
+        <PhotoViewer {...annotations} photo={photo} onClose={() => setIsPhotoEnlarged(false)} />
+      )}
       {sheet && (
         <ActiveSheet sheet={sheet} session={session} actions={actions} onClose={() => setSheet(null)} />
       )}

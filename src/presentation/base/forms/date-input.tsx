@@ -1,7 +1,8 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { parseLocalDate, toLocalDate } from '@domain/calendar/local-date';
+import { useToday } from '@presentation/base/hooks/use-today';
 import { useTheme } from '@presentation/base/theme/theme';
 import { Icon } from '@presentation/base/widgets/icon';
 import { Pressable } from '@presentation/base/widgets/pressable';
@@ -15,18 +16,26 @@ import { useInputFrameStyles } from './input-frame';
 export function DateInput({ label, value, onChange }: DateInputProps): ReactElement {
   const { colors, scheme } = useTheme();
   const styles = useInputFrameStyles();
+  const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   const valueText = value ? formatDate(value, 'full') : strings.common.chooseDate;
 
-  function togglePicker(): void {
-    Keyboard.dismiss();
-    setIsOpen(!isOpen);
+  const selectedDate = parseLocalDate(value ?? today);
+
+  function selectDate(_event: unknown, date: Date): void {
+    onChange(toLocalDate(date));
   }
 
-  function selectDate(date: Date): void {
-    // iOS also reports a change of month or year, so its calendar stays open until it is toggled.
-    if (Platform.OS === 'android') setIsOpen(false);
-    onChange(toLocalDate(date));
+  function togglePicker(): void {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android') {
+      // The component form would reset the dialog's selection on every render.
+      DateTimePickerAndroid.open({ mode: 'date', value: selectedDate, onValueChange: selectDate });
+      return;
+    }
+    // The calendar always has a selection, and reports no tap on the day that is already selected.
+    if (!isOpen && value === null) onChange(today);
+    setIsOpen(!isOpen);
   }
 
   return (
@@ -45,12 +54,11 @@ export function DateInput({ label, value, onChange }: DateInputProps): ReactElem
       {isOpen && (
         <DateTimePicker
           mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          value={value ? parseLocalDate(value) : new Date()}
+          display="inline"
+          value={selectedDate}
           themeVariant={scheme}
           accentColor={colors.primary}
-          onValueChange={(_event, date) => selectDate(date)}
-          onDismiss={() => setIsOpen(false)}
+          onValueChange={selectDate}
         />
       )}
     </>

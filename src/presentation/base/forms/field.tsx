@@ -1,10 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACE } from '@presentation/base/theme/tokens';
 import { Icon } from '@presentation/base/widgets/icon';
 import { Text } from '@presentation/base/widgets/text';
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  // iOS has no live regions.
+  useEffect(() => {
+    if (message && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <View accessible role="alert" aria-live="polite" style={styles.error}>

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { SPACE } from '@presentation/base/theme/tokens';
 import { CardSegment } from '@presentation/base/widgets/card';
 
@@ -65,6 +66,8 @@ export function GroupedList<Key extends string, Row extends { id: string }>({
       // Otherwise the list would follow a row that moves to another group.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // The keyboard covers the tab bar. A browser would also blur the field on a programmatic scroll.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: bottomPadding }}
     />
   );

@@ -53,9 +53,9 @@ export function QuickAddField({
     entries.length > 1 || lines.length > 0 || (entries.length > 0 && text === submittedText);
 
   const addLines = useSingleFlight(async (addedLines: ParsedLine[]) => {
-    inputRef.current?.focus();
     setSubmittedText(text);
     if (addedLines.length === 0) return;
+    inputRef.current?.focus();
 
     // Lines that were not understood stay in the field to be corrected.
     const remainingText = entries.flatMap((entry) => (entry.result.ok ? [] : [entry.text])).join('\n');
@@ -82,8 +82,9 @@ export function QuickAddField({
         onChangeText={setText}
         // A single-line input would join the lines of a pasted list.
         multiline
-        numberOfLines={1}
-        submitBehavior="submit"
+        // This is the initial height in a browser, but the maximum height on a phone.
+        numberOfLines={Platform.OS === 'web' ? 1 : undefined}
+        submitBehavior={text.trim() === '' ? 'blurAndSubmit' : 'submit'}
         enterKeyHint="done"
         autoCapitalize="none"
         autoFocus={autoFocus}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { RADIUS, SIZE, SPACE } from '@presentation/base/theme/tokens';
 import { strings } from '@presentation/i18n/strings';
@@ -24,6 +24,8 @@ export function Stepper({ label, valueText, lowerValue, higherValue, onChange }:
     return (
       <Pressable
         label={buttonLabel}
+        // iOS has no live regions, but VoiceOver reads the new value of the focused control.
+        accessibilityValue={Platform.OS === 'ios' ? { text: valueText } : undefined}
         disabled={value === null}
         onPress={() => value !== null && onChange(value)}
         style={styles.button}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { Photo } from '@domain/scan/photo-source';
 import { createStylesHook } from '@presentation/base/theme/theme';
@@ -10,7 +10,6 @@ import { strings } from '@presentation/i18n/strings';
 import { AnnotatedPhoto, type PhotoAnnotations } from './annotated-photo';
 import { PhotoCrop } from './photo-crop';
 import { fitSize } from './photo-geometry';
-import { PhotoViewer } from './photo-viewer';
 import { useMeasuredSize } from './use-measured-size';
 
 const WHOLE_PHOTO = { x: 0, y: 0, width: 1, height: 1 };
@@ -19,14 +18,20 @@ interface PhotoPanelProps extends PhotoAnnotations {
   photo: Photo;
   photos: readonly Photo[];
   onSelectPhoto: (photoId: string) => void;
+  onEnlarge: () => void;
   style: StyleProp<ViewStyle>;
 }
 
-export function PhotoPanel({ photos, onSelectPhoto, style, ...photoProps }: PhotoPanelProps): ReactElement {
+export function PhotoPanel({
+  photos,
+  onSelectPhoto,
+  onEnlarge,
+  style,
+  ...photoProps
+}: PhotoPanelProps): ReactElement {
   const styles = useStyles();
   const [bounds, measureBounds] = useMeasuredSize();
-  const [isEnlarged, setIsEnlarged] = useState(false);
-  const { photo, onSelectRow, onSelectSpot } = photoProps;
+  const { photo } = photoProps;
 
   return (
     <View onLayout={measureBounds} style={[styles.panel, style]}>
@@ -59,23 +64,9 @@ export function PhotoPanel({ photos, onSelectPhoto, style, ...photoProps }: Phot
           label={strings.review.enlargePhoto}
           icon="expand-outline"
           variant="media"
-          onPress={() => setIsEnlarged(true)}
+          onPress={onEnlarge}
         />
       </View>
-      {isEnlarged && (
-        <PhotoViewer
-          {...photoProps}
-          onClose={() => setIsEnlarged(false)}
-          onSelectRow={(row) => {
-            setIsEnlarged(false);
-            onSelectRow(row);
-          }}
-          onSelectSpot={(region) => {
-            setIsEnlarged(false);
-            onSelectSpot(region);
-          }}
-        />
-      )}
     </View>
   );
 }
