@@ -82,7 +82,7 @@ function isPartOf(part: Mention, whole: Mention): boolean {
   return (
     whole.term.key.length > part.term.key.length &&
     whole.term.key.includes(part.term.key) &&
-    whole.readConfidence >= part.readConfidence * 0.9 &&
+    whole.readConfidence >= part.readConfidence * 0.8 &&
     getContainment(part.box, whole.box) > 0.6
   );
 }

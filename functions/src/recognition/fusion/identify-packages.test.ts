@@ -28,6 +28,7 @@ describe('a label names one product', () => {
     ['run-together words', 'CREAMYPEANUTBUTTER', 'peanut butter'],
     ['a name joined to an unknown word', 'ZORBOKETCHUP', 'ketchup'],
     ['a wrong letter', 'MAYONNAISF', 'mayonnaise'],
+    ['a wrong letter in the first of two words', 'PEANUF BUTTER', 'peanut butter'],
     ['a zero for an O', 'Y0GURT', 'yogurt'],
     ['a hidden first letter', 'ETCHUP', 'ketchup'],
     ['another language', 'Mantequilla', 'butter'],
@@ -51,6 +52,7 @@ describe('a label names no product', () => {
     ['a drawer', 'FRUITS & VEGETABLES'],
     ['an inedible product', 'Milk & Honey / Hand Soap'],
     ['a word that resembles a food', 'BETTER'],
+    ['a misread packaging word', 'PEOTIN'],
     ['a word that contains a food', 'PRICE'],
     ['names of object properties', 'constructor / __proto__'],
   ])('with %s', (_, text) => {

@@ -64,10 +64,14 @@ function listPackageLines(
   packageObject: ObjectFinding | undefined,
   lines: readonly LabelLine[],
 ): LabelLine[] {
-  return lines.filter((line) =>
-    packageObject
-      ? isInsidePackage(line.box, packageObject)
-      : isInSameColumn(head.line.geometry, line.geometry, MAX_DETAIL_GAP),
+  const headLine = head.line.geometry;
+  if (packageObject === undefined)
+    return lines.filter(({ geometry }) => isInSameColumn(headLine, geometry, MAX_DETAIL_GAP));
+  const isSinglePackage = packageObject.objectness >= SINGLE_PACKAGE_OBJECTNESS;
+  return lines.filter(
+    ({ box, geometry }) =>
+      isInsidePackage(box, packageObject) &&
+      (isSinglePackage || isInSameColumn(headLine, geometry, Infinity)),
   );
 }
 

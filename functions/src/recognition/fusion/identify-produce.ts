@@ -11,7 +11,7 @@ const MIN_VOTER_IOU = 0.2;
 /** The weight of an implicit vote for no food, which discounts a box that few others support. */
 const BACKGROUND_VOTE_WEIGHT = 0.1;
 /** The vote at which a name is as often right as wrong. */
-const EVEN_ODDS_VOTE = 0.3;
+const EVEN_ODDS_VOTE = 0.32;
 const MIN_VOTE = 0.02;
 
 function getRuleScore(rule: AppearanceRule, { classScores, color }: ObjectFinding): number {

@@ -3,11 +3,12 @@ import groupBy from 'lodash/groupBy';
 import minBy from 'lodash/minBy';
 import once from 'lodash/once';
 import range from 'lodash/range';
+import { PACKAGING_WORDS } from './data/label-words';
 import { getLabelTermsByKey, type LabelTerm } from './label-terms';
 import { isKnownWord } from './label-vocabulary';
 
 /** A term tolerates one wrong, missing or extra letter for each this many letters. */
-const LETTERS_PER_EDIT = 4;
+const LETTERS_PER_EDIT = 5;
 const MIN_CORRECTABLE_LENGTH = 5;
 const MAX_EDIT_COUNT = 2;
 
@@ -31,11 +32,17 @@ function findClosestTerm(key: string): TermMatch | null {
   return minBy(matches, (match) => match.editCount) ?? null;
 }
 
+/** True for "peotin", which is more probably "protein" than "pectin". */
+function resemblesPackagingWord(key: string): boolean {
+  return [...PACKAGING_WORDS].some((word) => distance(key, word) <= 1);
+}
+
 /** Returns the term that all of `words` spell. Only text with an unknown word can be an OCR error. */
 export function matchTerm(words: readonly string[]): TermMatch | null {
   const key = words.join('');
   const term = getLabelTermsByKey().get(key);
   if (term) return { term, editCount: 0 };
-  const isCorrectable = key.length >= MIN_CORRECTABLE_LENGTH && !words.every(isKnownWord);
+  const isCorrectable =
+    key.length >= MIN_CORRECTABLE_LENGTH && !words.every(isKnownWord) && !resemblesPackagingWord(key);
   return isCorrectable ? findClosestTerm(key) : null;
 }

@@ -12,6 +12,7 @@ describe('readPackSize', () => {
     ['75 cl', 750, 'ml'],
     ['NETWT.1LB(454g)', 454, 'g'],
     ['NET WT 8 OZ', 227, 'g'],
+    ['NETWT80Z', 227, 'g'],
   ])('reads "%s"', (text, quantity, unit) => {
     expect(readSize(text)).toEqual({ quantity, unit });
   });
@@ -22,6 +23,7 @@ describe('readPackSize', () => {
 
   it.each([
     ['a nutrient amount', '14g'],
+    ['two sizes that disagree', 'NET WT 6 OZ (70g)'],
     ['a reference amount', 'per 100 g'],
     ['a size that lost its decimal point', '235 OZ'],
     ['the denominator of a fraction', '1/2 LB'],

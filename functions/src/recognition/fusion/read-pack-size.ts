@@ -9,6 +9,7 @@ const MIN_SCORE = 0.85;
 /** In grams or milliliters. Smaller amounts are nutrients, and larger ones have lost a decimal point. */
 const MIN_SIZE = 50;
 const MAX_SIZE = 5_000;
+const SIZE_TOLERANCE = 0.1;
 
 const METRIC_SIZE = /(?<![\d/]|\d[.,])(\d+(?:[.,]\d+)?) ?(kg|g|ml|cl|l|liters?|litres?)(?![a-z\d])/i;
 const US_SIZE = /(?<![\d/]|\d[.,])(\d+(?:\.\d+)?) ?(fl\.? ?oz|oz|lbs?|gal|gallon|quart|pint)(?![a-z\d])/i;
@@ -20,13 +21,26 @@ export interface PackSize {
   unit: Unit;
 }
 
+/** Returns the size in grams or milliliters. */
+function getBaseQuantity({ quantity, unit }: PackSize): number {
+  return convertQuantity(quantity, unit, 'g') ?? convertQuantity(quantity, unit, 'ml') ?? 0;
+}
+
 function matchSize(text: string, pattern: RegExp): PackSize | null {
   const [, number, unitText] = pattern.exec(text) ?? [];
   const amount = unitText ? parseAmountText(`${number} ${unitText.toLowerCase()}`) : null;
   const unit = amount?.conversion?.unit;
   if (!amount || !unit) return null;
-  const size = convertQuantity(amount.quantity, unit, 'g') ?? convertQuantity(amount.quantity, unit, 'ml');
-  return size !== null && size >= MIN_SIZE && size <= MAX_SIZE ? { quantity: amount.quantity, unit } : null;
+  const size = { quantity: amount.quantity, unit };
+  return getBaseQuantity(size) >= MIN_SIZE && getBaseQuantity(size) <= MAX_SIZE ? size : null;
+}
+
+/** True for a misread line such as "6 OZ (70g)". */
+function hasConflictingSizes(text: string): boolean {
+  const metricSize = matchSize(text, METRIC_SIZE);
+  const usSize = matchSize(text, US_SIZE);
+  if (metricSize === null || usSize === null) return false;
+  return Math.abs(getBaseQuantity(metricSize) / getBaseQuantity(usSize) - 1) > SIZE_TOLERANCE;
 }
 
 function matchPieceCount(text: string): PackSize | null {
@@ -41,7 +55,9 @@ export function readPackSize(
 ): PackSize | null {
   const texts = lines
     .filter(({ text, score }) => score >= MIN_SCORE && !NUTRITION_TEXT.test(text))
-    .map(({ text }) => text);
+    // OCR often reads the O of "OZ" as a zero.
+    .map(({ text }) => text.replace(/0z/i, 'oz'))
+    .filter((text) => !hasConflictingSizes(text));
   const candidates = [
     ...(food.unit === 'pcs' ? texts.map(matchPieceCount) : []),
     ...texts.map((text) => matchSize(text, METRIC_SIZE)),
