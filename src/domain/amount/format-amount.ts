@@ -22,6 +22,11 @@ export function formatQuantity(quantity: number, unit: string | null): string {
   return String(quantity < 0.1 ? Number(quantity.toPrecision(2)) : round(quantity, 2));
 }
 
+/** Returns the text of a quantity field, which is blank for an unknown quantity. */
+export function formatQuantityInput({ quantity, unit }: Amount): string {
+  return quantity === null ? '' : formatQuantity(quantity, unit);
+}
+
 export function formatUnit(unit: string, quantity = 1): string {
   // A lower-case "l" after a digit reads as the digit 1.
   if (unit === 'l') return 'L';

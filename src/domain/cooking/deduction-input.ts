@@ -1,6 +1,6 @@
 import { createFailure, createSuccess, type Result } from '@core/result';
 import { convertQuantity } from '@domain/amount/amount';
-import { formatQuantity } from '@domain/amount/format-amount';
+import { formatQuantityInput } from '@domain/amount/format-amount';
 import type { Unit } from '@domain/amount/unit';
 import type { InventoryItem } from '@domain/inventory/inventory-item';
 import { parseQuantity, type QuantityProblem } from '@domain/parsing/parse-quantity';
@@ -16,7 +16,7 @@ export function getInputUnit({ unit }: InventoryItem): Unit {
 export function formatDeductionInput({ item, quantity }: Deduction): string {
   const inputUnit = getInputUnit(item);
   const inputQuantity = quantity === null ? null : convertQuantity(quantity, item.unit, inputUnit);
-  return inputQuantity === null ? '' : formatQuantity(inputQuantity, inputUnit);
+  return formatQuantityInput({ quantity: inputQuantity, unit: inputUnit });
 }
 
 export function parseDeductionInput(item: InventoryItem, text: string): Result<Deduction, QuantityProblem> {

@@ -1,6 +1,6 @@
+import { formatList } from '@core/format-list';
 import type { Step } from '../foods/cooking-facts';
 import { countMicrowaveBatches } from './cooking-time';
-import { formatList } from './format-text';
 
 const MAX_SERVINGS_PER_PAN = 6;
 const MIN_BATCHES_FOR_TWO_PANS = 3;

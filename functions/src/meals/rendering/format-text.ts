@@ -1,8 +1,3 @@
-/** Returns "a", "a and b" or "a, b and c". */
-export function formatList(names: readonly string[]): string {
-  return names.length <= 2 ? names.join(' and ') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
-}
-
 export function formatMinutes(minutes: number): string {
   if (minutes < 0.75) return '30 seconds';
   const wholeMinutes = Math.round(minutes);

@@ -1,9 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
+import { formatList } from '@core/format-list';
 import type { FoodCategory } from '@domain/food/food';
 import { isMeatOrFish } from '../kitchen';
-import { formatList } from './format-text';
 import { formatFullName, type MeasuredFood } from './measure-food';
 import { appendOptionalNote, type RenderedStep } from './render-step';
 

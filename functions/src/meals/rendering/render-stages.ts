@@ -1,6 +1,7 @@
+import { formatList } from '@core/format-list';
 import type { Technique } from '../foods/cooking-facts';
 import { getTechniqueMinutes, scaleMicrowaveMinutes } from './cooking-time';
-import { formatList, formatMinutes } from './format-text';
+import { formatMinutes } from './format-text';
 import { formatStepName, type MeasuredFood } from './measure-food';
 
 interface StagingStyle {

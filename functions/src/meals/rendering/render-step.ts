@@ -1,8 +1,9 @@
+import { formatList } from '@core/format-list';
 import type { Appliance, ProfileSettings } from '@domain/profile/profile';
 import { findProcedure } from '../fill-slots';
 import type { Step, StepTemplate, Technique } from '../foods/cooking-facts';
 import { getTechniqueMinutes, scaleMicrowaveMinutes } from './cooking-time';
-import { formatList, formatMinutes } from './format-text';
+import { formatMinutes } from './format-text';
 import { formatSingularName, formatStepName, type MeasuredFood } from './measure-food';
 import { renderStages, STAGING_STYLES } from './render-stages';
 import { SCALED_TIME_MODIFIER, selectParts, toStep, type Placeholder } from './template';

@@ -1,5 +1,5 @@
 import upperFirst from 'lodash/upperFirst';
-import { formatList } from './format-text';
+import { formatList } from '@core/format-list';
 import { formatFullName, formatTitleModifier, formatTitleNoun, type MeasuredFood } from './measure-food';
 import { listFoods, type RenderContext } from './render-step';
 import { selectParts } from './template';

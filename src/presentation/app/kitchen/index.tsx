@@ -11,12 +11,13 @@ import { GroupedList } from '@presentation/base/layout/grouped-list';
 import { Screen, ScreenScrollView } from '@presentation/base/layout/screen';
 import { TabHeader } from '@presentation/base/layout/tab-header';
 import { SPACE } from '@presentation/base/theme/tokens';
+import { FLOATING_BUTTONS_HEIGHT } from '@presentation/base/widgets/floating-buttons';
 import { OfflineBanner } from '@presentation/base/widgets/offline-banner';
 import { SectionHeader } from '@presentation/base/widgets/section-header';
 import { strings } from '@presentation/i18n/strings';
 import { groupByLocation, sortInventory } from './arrange-inventory';
 import { ExpiringFoodBanner } from './expiring-food-banner';
-import { FLOATING_ACTIONS_HEIGHT, FloatingActions } from './floating-actions';
+import { FloatingActions } from './floating-actions';
 import { InventoryRow } from './inventory-row';
 import { KitchenEmptyState } from './kitchen-empty-state';
 import { UnfinishedReviewBanner } from './unfinished-review-banner';
@@ -68,7 +69,7 @@ export function KitchenScreen(): ReactElement {
           renderRow={(item) => (
             <InventoryRow item={item} today={today} onEdit={editItem} onDelete={deleteItem} />
           )}
-          bottomPadding={FLOATING_ACTIONS_HEIGHT}
+          bottomPadding={FLOATING_BUTTONS_HEIGHT}
         />
       ) : (
         <ScreenScrollView contentContainerStyle={styles.emptyContent}>
@@ -84,5 +85,5 @@ export function KitchenScreen(): ReactElement {
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACE.lg, paddingTop: 2, paddingBottom: SPACE.sm },
   banners: { gap: SPACE.sm, paddingTop: SPACE.xs },
-  emptyContent: { paddingBottom: FLOATING_ACTIONS_HEIGHT },
+  emptyContent: { paddingBottom: FLOATING_BUTTONS_HEIGHT },
 });

@@ -1,9 +1,9 @@
 import partition from 'lodash/partition';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 import { setRowsKept } from '@domain/scan/edit-session';
 import { isUnsureRow, type ScanSession } from '@domain/scan/scan-session';
+import { useScrollToView } from '@presentation/base/hooks/use-scroll-to-view';
 import { ScreenScrollView } from '@presentation/base/layout/screen';
 import { SIZE } from '@presentation/base/theme/tokens';
 import { RowCard } from '@presentation/base/widgets/card';
@@ -36,17 +36,12 @@ export function ReviewList({
   children,
 }: ReviewListProps): ReactElement {
   const [unsurePreviews, foundPreviews] = partition(useRowPreviews(session), ({ row }) => isUnsureRow(row));
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
+  const { scrollViewRef, contentRef, scrollToView } = useScrollToView(SIZE.control);
   const targetRowRef = useRef<View>(null);
-  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
-    if (!scrollTarget || !contentRef.current) return;
-    targetRowRef.current?.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SIZE.control), animated: !isMotionReduced }),
-    );
-  }, [scrollTarget, isMotionReduced]);
+    if (scrollTarget && targetRowRef.current) scrollToView(targetRowRef.current);
+  }, [scrollTarget, scrollToView]);
 
   function renderSection(title: string, previews: RowPreview[]): ReactElement | null {
     if (previews.length === 0) return null;

@@ -9,10 +9,14 @@ import { TabHeader } from '@presentation/base/layout/tab-header';
 import { RecipeRow } from '@presentation/base/recipes/recipe-row';
 import { SortChip } from '@presentation/base/recipes/sort-chip';
 import { SPACE } from '@presentation/base/theme/tokens';
+import {
+  FLOATING_BUTTONS_HEIGHT,
+  FloatingButton,
+  FloatingButtons,
+} from '@presentation/base/widgets/floating-buttons';
 import { SectionHeader } from '@presentation/base/widgets/section-header';
 import { SegmentedControl } from '@presentation/base/widgets/segmented-control';
 import { strings } from '@presentation/i18n/strings';
-import { NEW_RECIPE_BUTTON_CLEARANCE, NewRecipeButton } from './new-recipe-button';
 import { SavedEmptyState } from './saved-empty-state';
 import { SEGMENTS, SORT_ORDERS, useSavedRecipes, type SavedFilters, type Segment } from './use-saved-recipes';
 
@@ -76,7 +80,7 @@ export function SavedScreen(): ReactElement {
             />
           )}
           renderRow={(recipe) => <RecipeRow recipe={recipe} onPress={openRecipe} />}
-          bottomPadding={NEW_RECIPE_BUTTON_CLEARANCE}
+          bottomPadding={FLOATING_BUTTONS_HEIGHT}
         />
       ) : (
         <ScreenScrollView contentContainerStyle={styles.emptyContent}>
@@ -88,12 +92,14 @@ export function SavedScreen(): ReactElement {
           />
         </ScreenScrollView>
       )}
-      <NewRecipeButton onPress={openRecipeForm} />
+      <FloatingButtons>
+        <FloatingButton label={strings.saved.newRecipe} icon="add" onPress={openRecipeForm} />
+      </FloatingButtons>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
-  emptyContent: { paddingBottom: NEW_RECIPE_BUTTON_CLEARANCE },
+  emptyContent: { paddingBottom: FLOATING_BUTTONS_HEIGHT },
 });

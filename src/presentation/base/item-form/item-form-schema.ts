@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { formatQuantity } from '@domain/amount/format-amount';
+import { formatQuantityInput } from '@domain/amount/format-amount';
 import { UNITS } from '@domain/amount/unit';
 import { singularizeName } from '@domain/food/inflect-name';
 import { inventoryItemSchema } from '@domain/inventory/inventory-item';
@@ -24,7 +24,7 @@ export function toItemFormInput({
 }: ItemFormOutput): ItemFormInput {
   return {
     name,
-    quantity: quantity === null ? '' : formatQuantity(quantity, unit),
+    quantity: formatQuantityInput({ quantity, unit }),
     unit,
     location,
     bestBefore,

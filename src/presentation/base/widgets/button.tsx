@@ -17,7 +17,7 @@ const VARIANT_COLORS: Record<ButtonVariant, { text: ColorName; fill?: ColorName;
   plain: { text: 'primary' },
 };
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

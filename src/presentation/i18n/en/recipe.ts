@@ -1,9 +1,9 @@
+import { formatList } from '@core/format-list';
 import type { Appliance, Diet } from '@domain/profile/profile';
 import type { Coverage } from '@domain/recipe/coverage';
 import type { Recipe } from '@domain/recipe/recipe';
 import { terms } from './common';
 import { formatCount } from './format-count';
-import { formatList } from './format-list';
 
 const MINUTES_PER_HOUR = 60;
 

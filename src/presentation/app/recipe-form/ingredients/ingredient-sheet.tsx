@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { ingredientRowSchema, type IngredientRowValues } from '@application/recipe-form/form-values';
-import { formatQuantity, formatUnit } from '@domain/amount/format-amount';
+import { formatQuantityInput, formatUnit } from '@domain/amount/format-amount';
 import { UNITS } from '@domain/amount/unit';
 import { singularizeName } from '@domain/food/inflect-name';
 import { quantityTextSchema } from '@domain/parsing/quantity-text-schema';
@@ -16,8 +16,8 @@ import { confirmDiscard } from '@presentation/base/hooks/use-discard-guard';
 import { Sheet } from '@presentation/base/layout/sheet';
 import { FoodSuggestions } from '@presentation/base/quick-add/food-suggestions';
 import { Button } from '@presentation/base/widgets/button';
+import { CheckboxRow } from '@presentation/base/widgets/checkbox-row';
 import { strings } from '@presentation/i18n/strings';
-import { OptionalToggle } from './optional-toggle';
 
 const ingredientFormSchema = ingredientRowSchema.extend({ quantity: quantityTextSchema, unit: z.string() });
 
@@ -33,7 +33,7 @@ export function IngredientSheet({ ingredient, onSave, onClose }: IngredientSheet
     resolver: zodResolver(ingredientFormSchema),
     defaultValues: {
       name: ingredient.name,
-      quantity: ingredient.quantity === null ? '' : formatQuantity(ingredient.quantity, ingredient.unit),
+      quantity: formatQuantityInput(ingredient),
       unit: initialUnit,
       optional: ingredient.optional,
     },
@@ -108,7 +108,14 @@ export function IngredientSheet({ ingredient, onSave, onClose }: IngredientSheet
       <Controller
         control={control}
         name="optional"
-        render={({ field }) => <OptionalToggle isChecked={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <CheckboxRow
+            label={strings.recipeForm.optional}
+            hint={strings.recipeForm.optionalHint}
+            isChecked={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
     </Sheet>
   );

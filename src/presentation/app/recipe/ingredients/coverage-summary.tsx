@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,8 +5,8 @@ import { formatInlineFoodName } from '@domain/food/inflect-name';
 import type { Coverage } from '@domain/recipe/coverage';
 import type { IngredientStatus } from '@domain/recipe/ingredient-status';
 import { CoverageBar } from '@presentation/base/recipes/coverage-bar';
-import { BANNER_GRADIENT } from '@presentation/base/theme/colors';
-import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
+import { SPACE } from '@presentation/base/theme/tokens';
+import { GradientBanner } from '@presentation/base/widgets/gradient-banner';
 import { Picture } from '@presentation/base/widgets/picture';
 import { Text } from '@presentation/base/widgets/text';
 import { strings } from '@presentation/i18n/strings';
@@ -21,22 +20,13 @@ function FullCoverageBanner({ statuses }: { statuses: readonly IngredientStatus[
   const isReady = namesToCheck.length === 0;
 
   return (
-    <LinearGradient
-      colors={BANNER_GRADIENT}
-      start={{ x: 0, y: 0 }}
-      end={{ x: 1, y: 1 }}
+    <GradientBanner
+      title={isReady ? strings.recipe.nothingToBuy : strings.recipe.nothingMissing}
+      message={isReady ? strings.recipe.readyHint : strings.recipe.describeItemsToCheck(namesToCheck)}
       style={styles.banner}
     >
-      <View style={styles.bannerTexts}>
-        <Text variant="heading" color="onMedia">
-          {isReady ? strings.recipe.nothingToBuy : strings.recipe.nothingMissing}
-        </Text>
-        <Text variant="caption" color="onMedia">
-          {isReady ? strings.recipe.readyHint : strings.recipe.describeItemsToCheck(namesToCheck)}
-        </Text>
-      </View>
       <Picture id={isReady ? 'party' : 'magnifier'} size={44} />
-    </LinearGradient>
+    </GradientBanner>
   );
 }
 
@@ -73,13 +63,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACE.md,
   },
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    marginTop: SPACE.sm,
-    padding: SPACE.lg,
-    borderRadius: RADIUS.xl,
-  },
-  bannerTexts: { flex: 1 },
+  banner: { gap: SPACE.md, marginTop: SPACE.sm },
 });

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
-import { formatQuantity } from '@domain/amount/format-amount';
+import { formatQuantityInput } from '@domain/amount/format-amount';
 import { quantityTextSchema } from '@domain/parsing/quantity-text-schema';
 import type { ShoppingItem } from '@domain/shopping/shopping-item';
 import { listItemAmounts, sumToNonEmpty } from '@domain/shopping/shopping-list';
@@ -18,7 +18,7 @@ export type ShoppingItemForm = UseFormReturn<FormInput, unknown, ShoppingItemVal
 /** The form has one amount per dimension of the row's total, and at least one. */
 export function useShoppingItemForm(item: ShoppingItem): ShoppingItemForm {
   const amounts = sumToNonEmpty(listItemAmounts(item)).map(({ quantity, unit }) => ({
-    quantity: quantity === null ? '' : formatQuantity(quantity, unit),
+    quantity: formatQuantityInput({ quantity, unit }),
     unit: unit ?? 'pcs',
   }));
   return useForm({ resolver: zodResolver(formSchema), defaultValues: { name: item.name, amounts } });
