@@ -11,8 +11,9 @@ export async function callFunction<Response = unknown>(
   name: string,
   data: unknown,
   user: Pick<TestUser, 'idToken'> | null,
+  baseUrl = FUNCTIONS_URL,
 ): Promise<Response> {
-  const response = await fetch(`${FUNCTIONS_URL}/${name}`, {
+  const response = await fetch(`${baseUrl}/${name}`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json', ...(user && { Authorization: `Bearer ${user.idToken}` }) },
     body: JSON.stringify({ data }),
