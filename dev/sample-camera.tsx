@@ -25,5 +25,5 @@ function SamplePreview({ onStatusChange }: CameraPreviewProps): ReactElement {
 
 /** A camera for machines that have none: both the shutter and the library return the sample photo. */
 export function createSampleCamera(): Camera {
-  return { Preview: SamplePreview, capture: getSamplePhotoUri, pick: getSamplePhotoUri };
+  return { Preview: SamplePreview, capturePhoto: getSamplePhotoUri, pickPhoto: getSamplePhotoUri };
 }

@@ -10,7 +10,7 @@ test.describe('a review with detections', () => {
     await openStubbedReview(page);
   });
 
-  test('an unsure row comes first, and its alternative ticks it', async ({ page }) => {
+  test('an unsure row comes first, and its alternative checks it', async ({ page }) => {
     const firstCheckbox = page.getByRole('checkbox', { name: /^Keep/ }).first();
     await expect(firstCheckbox).not.toBeChecked();
     await page.getByRole('button', { name: 'It is Yogurt' }).click();
@@ -50,7 +50,7 @@ test.describe('a review with detections', () => {
     await expect(page.getByRole('button', { name: 'Butter, 2 pcs' })).toBeVisible();
   });
 
-  test('a crop, a tapped spot and a usual food each add a row', async ({ page }) => {
+  test('a crop, a tapped point and a usual food each add a row', async ({ page }) => {
     await page.getByRole('button', { name: 'Name unknown item 1' }).click();
     await page.getByRole('button', { name: 'It is Cream' }).click();
     await page.getByTestId('photo-surface').click({ position: { x: 200, y: 20 } });

@@ -7,7 +7,7 @@ import { SAMPLE_PHOTO_PATH } from '../support/chromium';
 import { readRows } from '../support/household-rows';
 import { pickPhoto, SCAN_URL_PATTERN, stubScanResponse } from '../support/scan-steps';
 
-test('of three photographed items, the two ticked ones enter the inventory', async ({
+test('of three photographed items, the two checked ones enter the inventory', async ({
   page,
   openApp,
   user,

@@ -57,7 +57,7 @@ export async function renderApp({
 
   const services = await startAppServices({
     auth: { observeUser: createObserver(user) },
-    camera: { ...createDeviceCamera(), pick: async () => 'file:///photo.jpg' },
+    camera: { ...createDeviceCamera(), pickPhoto: async () => 'file:///photo.jpg' },
     connectivity: { observeOnline: createObserver(isOnline) },
     photoFiles: {
       deleteLeftovers: () => {},

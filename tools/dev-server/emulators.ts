@@ -87,7 +87,7 @@ export async function runWithEmulators(
     const startupResult = await Promise.race([readiness, shutdownRequest]);
     if (startupResult === 'ready') await task(shutdownRequest);
   } finally {
-    await emulators.stop();
+    await emulators.stopServer();
   }
   if (!child.killed) throw new Error('The emulators stopped unexpectedly. See firebase-debug.log.');
 }

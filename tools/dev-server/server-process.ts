@@ -5,14 +5,14 @@ export interface ServerProcess {
   /** Resolves to the exit code, which is null when a signal ended the process. */
   exitCode: Promise<number | null>;
   /** Requests a clean shutdown and waits for it. */
-  stop(): Promise<void>;
+  stopServer(): Promise<void>;
 }
 
 export function createServerProcess(child: ChildProcess): ServerProcess {
   const exitCode = once(child, 'exit').then(() => child.exitCode);
   return {
     exitCode,
-    async stop() {
+    async stopServer() {
       // The Firebase CLI treats a second SIGINT as a request to skip the data export.
       if (!child.killed) child.kill('SIGINT');
       await exitCode;

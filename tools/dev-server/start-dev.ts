@@ -62,7 +62,7 @@ runCommand(async () => {
 
     const metro = startMetro(flags);
     await Promise.race([shutdownRequest, metro.exitCode]);
-    await metro.stop();
+    await metro.stopServer();
     process.exitCode = (await metro.exitCode) ?? 0;
   });
 });

@@ -30,7 +30,7 @@ const KITCHEN = [
   'soy sauce',
 ];
 
-function compose(items, overrides) {
+function composeForKitchen(items, overrides) {
   return composeMeals(buildRequest(items, overrides));
 }
 
@@ -53,46 +53,51 @@ describe('composeMeals', () => {
       ['a microwave-only kitchen', { appliances: ['microwave'] }],
       ['combined diets', { diets: ['vegan', 'gluten-free', 'nut-free'] }],
     ])('returns eight meals with %s', (_, overrides) => {
-      expect(compose(KITCHEN, { ...overrides, mealType })).toHaveLength(8);
+      expect(composeForKitchen(KITCHEN, { ...overrides, mealType })).toHaveLength(8);
     });
 
     it('returns no-cook meals for a kitchen without appliances', () => {
-      expect(compose(KITCHEN, { appliances: [], mealType }).length).toBeGreaterThanOrEqual(5);
+      expect(composeForKitchen(KITCHEN, { appliances: [], mealType }).length).toBeGreaterThanOrEqual(5);
     });
   });
 
   it('returns nothing for an empty kitchen', () => {
-    expect(compose([])).toEqual([]);
+    expect(composeForKitchen([])).toEqual([]);
   });
 
   it('returns nothing for a kitchen of staples and unknown names', () => {
-    expect(compose(['salt', 'olive oil', 'constructor', '__proto__'])).toEqual([]);
+    expect(composeForKitchen(['salt', 'olive oil', 'constructor', '__proto__'])).toEqual([]);
   });
 
   it('spreads the meals over several dish families', () => {
-    expect(uniq(compose(KITCHEN).map(({ dishFamily }) => dishFamily)).length).toBeGreaterThanOrEqual(6);
+    expect(
+      uniq(composeForKitchen(KITCHEN).map(({ dishFamily }) => dishFamily)).length,
+    ).toBeGreaterThanOrEqual(6);
   });
 
   it('returns the same ids whatever the order of the inventory', () => {
-    expect(listIds(compose([...KITCHEN].reverse()))).toEqual(listIds(compose(KITCHEN)));
+    expect(listIds(composeForKitchen([...KITCHEN].reverse()))).toEqual(listIds(composeForKitchen(KITCHEN)));
   });
 
   it('derives other ids for another household size', () => {
-    expect(intersection(listIds(compose(KITCHEN)), listIds(compose(KITCHEN, { householdSize: 3 })))).toEqual(
-      [],
-    );
+    expect(
+      intersection(
+        listIds(composeForKitchen(KITCHEN)),
+        listIds(composeForKitchen(KITCHEN, { householdSize: 3 })),
+      ),
+    ).toEqual([]);
   });
 
   it('uses a food more often when it must be used soon', () => {
-    const undatedCount = countUses(compose([...KITCHEN, 'fennel']), 'fennel');
+    const undatedCount = countUses(composeForKitchen([...KITCHEN, 'fennel']), 'fennel');
     expect(
-      countUses(compose([...KITCHEN, { name: 'fennel', bestBefore: TOMORROW }]), 'fennel'),
+      countUses(composeForKitchen([...KITCHEN, { name: 'fennel', bestBefore: TOMORROW }]), 'fennel'),
     ).toBeGreaterThan(undatedCount);
   });
 
   it('returns other titles when the first set is excluded', () => {
-    const firstSet = compose(KITCHEN);
-    const secondSet = compose(KITCHEN, { excludedIds: listIds(firstSet) });
+    const firstSet = composeForKitchen(KITCHEN);
+    const secondSet = composeForKitchen(KITCHEN, { excludedIds: listIds(firstSet) });
     expect(uniq([...firstSet, ...secondSet].map(({ title }) => title))).toHaveLength(16);
   });
 });
@@ -104,7 +109,7 @@ describe('own recipes', () => {
       [buildIngredient('rice', 200, 'g'), buildIngredient('milk', 400, 'ml')],
       recipeOverrides,
     );
-    return compose(items, { ...requestOverrides, ownRecipes: [recipe] }).find(
+    return composeForKitchen(items, { ...requestOverrides, ownRecipes: [recipe] }).find(
       ({ origin }) => origin === 'own',
     );
   }

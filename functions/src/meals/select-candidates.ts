@@ -35,7 +35,7 @@ const WEIGHTS = {
   shownDish: -500,
 };
 
-function scoreMerit(meal: MealFeatures, mealType: MealSlot): number {
+function computeBaseScore(meal: MealFeatures, mealType: MealSlot): number {
   return (
     WEIGHTS.missingIngredient * meal.missingCount +
     WEIGHTS.missingMainIngredient * Number(meal.isMainMissing) +
@@ -53,7 +53,7 @@ function createCounter<Value>(values: readonly Value[]): (value: Value) => numbe
   return (value) => counts.get(value) ?? 0;
 }
 
-/** Scores a meal by its own merit and by what it adds to the `selected` meals. */
+/** Scores a meal by its base score and by what it adds to the `selected` meals. */
 function createScorer(selected: readonly MealFeatures[], mealType: MealSlot): (meal: MealFeatures) => number {
   const needsCompleteMeal =
     selected.filter(({ missingCount }) => missingCount === 0).length < MIN_COMPLETE_MEAL_COUNT;
@@ -63,7 +63,7 @@ function createScorer(selected: readonly MealFeatures[], mealType: MealSlot): (m
   const countUseSoonUses = createCounter(selected.flatMap(({ useSoonGroups }) => useSoonGroups));
 
   return (meal) =>
-    scoreMerit(meal, mealType) +
+    computeBaseScore(meal, mealType) +
     WEIGHTS.neededCompleteMeal * Number(needsCompleteMeal && meal.missingCount === 0) +
     // The reward for a food halves with each selected meal that already uses it.
     WEIGHTS.useSoonFood * sumBy(meal.useSoonGroups, (group) => 0.5 ** countUseSoonUses(group)) +
@@ -94,7 +94,7 @@ function findBestCandidate(
     return excludedIds.includes(recipe.id);
   }
 
-  function wasShown(dishName: string): boolean {
+  function wasDishShown(dishName: string): boolean {
     return (
       excludedIds.length > 0 &&
       sources.some((source) => source.dishName === dishName && source.listCandidates().some(isExcluded))
@@ -104,7 +104,7 @@ function findBestCandidate(
   let best: ScoredCandidate | null = null;
   for (const { source, previewScore } of rankedSources) {
     if (best && best.score >= previewScore) break;
-    const penalty = wasShown(source.dishName) ? WEIGHTS.shownDish : 0;
+    const penalty = wasDishShown(source.dishName) ? WEIGHTS.shownDish : 0;
     for (const candidate of source.listCandidates()) {
       if (isExcluded(candidate) || !usesKitchenFood(candidate.features)) continue;
       const score = scoreMeal(candidate.features) + penalty;

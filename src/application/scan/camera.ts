@@ -8,7 +8,7 @@ export interface CameraPreviewProps {
   onStatusChange: (status: CameraStatus) => void;
 }
 
-/** A PhotoSource together with the preview that `capture` takes its photo from. */
+/** A PhotoSource together with the preview that `capturePhoto` takes its photo from. */
 export interface Camera extends PhotoSource {
   /** Asks for the camera permission when it is mounted. */
   Preview: ComponentType<CameraPreviewProps>;

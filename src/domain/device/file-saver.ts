@@ -2,5 +2,5 @@ import type { Result } from '@core/result';
 
 export type FileSaveResult = Result<void, 'cancelled' | 'failed'>;
 
-/** Saves JSON text outside the app, at a place that the user controls. */
+/** Saves JSON text outside the app, in a directory that the user controls. */
 export type SaveJsonFile = (fileName: string, json: string) => Promise<FileSaveResult>;

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { UNITS } from '@domain/amount/unit';
 import { nameSchema, quantitySchema } from '@domain/validation/field-schemas';
 
-export const SURE_CONFIDENCE = 0.85;
+const SURE_CONFIDENCE = 0.85;
 export const LIKELY_CONFIDENCE = 0.5;
 
 const fractionSchema = z.number().min(0).max(1);

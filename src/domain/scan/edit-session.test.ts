@@ -32,7 +32,7 @@ it('joins the same food from two photos into one row', () => {
   expect(rows).toMatchObject([{ quantity: 5, regions: [{ box: BOX }, { box: BOX }] }]);
 });
 
-it("does not let an unticked guess raise a ticked row's count", () => {
+it("does not let an unchecked guess raise a checked row's count", () => {
   expect(addDetection(addDetection(EMPTY_SESSION), UNSURE).rows).toMatchObject([{ quantity: 2, kept: true }]);
 });
 
@@ -41,13 +41,13 @@ it('keeps the location of a photo taken elsewhere', () => {
   expect(session.rows.map((row) => toIncomingItem(session, row).location)).toEqual(['fridge', 'pantry']);
 });
 
-it('ticks an unsure row when the user types the same food', () => {
+it('checks an unsure row when the user types the same food', () => {
   const typedRow = createUserRow('typed', { name: 'eggs', quantity: 6, unit: 'pcs' }, []);
   const { rows } = addRows(addDetection(EMPTY_SESSION, UNSURE), [typedRow]);
   expect(rows).toMatchObject([{ quantity: 6, kept: true, regions: [{ box: BOX }] }]);
 });
 
-it('ticks a renamed row and offers its previous name', () => {
+it('checks a renamed row and offers its previous name', () => {
   const session = addDetection(EMPTY_SESSION, { ...UNSURE, name: 'cucumber', alternatives: ['zucchini'] });
   const { rows } = editRow(session, session.rows[0].id, { name: 'zucchini' });
   expect(rows).toMatchObject([{ name: 'zucchini', kept: true, alternatives: ['cucumber'] }]);

@@ -27,7 +27,7 @@ function canCombineRows(a: ReviewRow, b: ReviewRow): boolean {
 
 function combineRows(existing: ReviewRow, added: ReviewRow): ReviewRow {
   const regions = [...existing.regions, ...added.regions];
-  // An unticked row is unconfirmed, so it must not raise the count of a ticked one.
+  // An unchecked row is unconfirmed, so it must not raise the count of a checked one.
   if (existing.kept !== added.kept)
     return { ...(existing.kept ? existing : added), id: existing.id, regions };
   if (added.quantity === null) return { ...existing, regions };

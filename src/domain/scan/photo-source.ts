@@ -3,9 +3,9 @@ export const PHOTO_JPEG_QUALITY = 0.7;
 
 export interface PhotoSource {
   /** Returns the URI of a new photo. */
-  capture(): Promise<string>;
+  capturePhoto(): Promise<string>;
   /** Returns the URI of a photo from the library, or null when the user cancels. */
-  pick(): Promise<string | null>;
+  pickPhoto(): Promise<string | null>;
 }
 
 /** A downscaled JPEG, held in memory only. */

@@ -21,7 +21,7 @@ export function toIncomingItem(session: ScanSession, row: ReviewRow): IncomingIt
   };
 }
 
-/** Returns the ticked rows whose food the inventory already lists. */
+/** Returns the checked rows whose food the inventory already lists. */
 export function listAlreadyListedRows(
   session: ScanSession,
   inventory: readonly InventoryItem[],

@@ -6,7 +6,7 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
-/** Trimmed, non-empty text. Issue messages are codes, which the presentation layer words. */
+/** Trimmed, non-empty text. Issue messages are codes, which the presentation layer maps to text. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()

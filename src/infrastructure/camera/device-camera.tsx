@@ -37,7 +37,7 @@ export function createDeviceCamera(): Camera {
   }
 
   async function capturePhoto(): Promise<string> {
-    if (!viewRef.current) throw new Error('capture() requires a mounted camera Preview');
+    if (!viewRef.current) throw new Error('capturePhoto() requires a mounted camera Preview');
     return (await viewRef.current.takePictureAsync({ imageType: 'jpg' })).uri;
   }
 
@@ -46,5 +46,5 @@ export function createDeviceCamera(): Camera {
     return assets?.[0]?.uri ?? null;
   }
 
-  return { Preview, capture: capturePhoto, pick: pickPhoto };
+  return { Preview, capturePhoto, pickPhoto };
 }

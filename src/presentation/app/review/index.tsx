@@ -25,7 +25,7 @@ export function ReviewScreen({ navigation }: StackScreenProps<'Review'>): ReactE
     navigation.popTo('Tabs', { screen: 'Kitchen' });
   });
 
-  // The key starts the view afresh, on the newest photo, when another photo joins.
+  // The key remounts the editor on the newest photo when a photo is added.
   if (session) return <ReviewEditor key={photoCount} session={session} onSubmit={submitReview} />;
   return (
     <Screen header={<StackHeader title={strings.screenTitles.Review} dismissal="close" />}>

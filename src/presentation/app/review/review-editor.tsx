@@ -52,9 +52,9 @@ export function ReviewEditor({
       selectRow(row);
       revealRow(row.id);
     },
-    onSelectSpot(region) {
+    onSelectPoint(region) {
       setIsPhotoEnlarged(false);
-      setSheet({ type: 'spot', region });
+      setSheet({ type: 'point', region });
     },
   };
 

@@ -47,7 +47,7 @@ export function ReviewList({
     if (previews.length === 0) return null;
     const rowIds = previews.map(({ row }) => row.id);
     const areAllKept = previews.every(({ row }) => row.kept);
-    const toggleLabel = areAllKept ? strings.review.tickNone : strings.review.tickAll;
+    const toggleLabel = areAllKept ? strings.review.uncheckAll : strings.review.checkAll;
 
     return (
       <View>

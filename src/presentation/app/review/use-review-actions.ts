@@ -19,7 +19,7 @@ export type ReviewSheet =
   | { type: 'edit'; row: ReviewRow; unit: Unit }
   | { type: 'rename'; row: ReviewRow }
   | { type: 'unnamed'; region: UnnamedRegion }
-  | { type: 'spot'; region: Region };
+  | { type: 'point'; region: Region };
 
 interface ViewActions {
   selectRow: (row: ReviewRow | null) => void;

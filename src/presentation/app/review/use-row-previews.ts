@@ -24,7 +24,7 @@ function createRowPreview(row: ReviewRow, outcome: MergeOutcome): RowPreview {
   };
 }
 
-/** Previews the ticked rows together, as they will be merged, and each unticked row alone. */
+/** Previews the checked rows together, as they will be merged, and each unchecked row alone. */
 export function useRowPreviews(session: ScanSession): RowPreview[] {
   const previewMerge = useMergePreview();
 

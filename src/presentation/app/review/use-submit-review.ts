@@ -7,7 +7,7 @@ import { useSession } from '@presentation/base/hooks/use-session';
 import { useSingleFlight } from '@presentation/base/hooks/use-single-flight';
 import { strings } from '@presentation/i18n/strings';
 
-/** Returns the function that merges the ticked rows into the kitchen. Its Undo also reopens the draft. */
+/** Returns the function that merges the checked rows into the kitchen. Its Undo also reopens the draft. */
 export function useSubmitReview(onSubmitted: () => void): () => Promise<void> {
   const { review } = useSession();
   const planMerge = useMergePlan();

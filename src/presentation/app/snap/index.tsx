@@ -57,7 +57,7 @@ export function SnapScreen({ navigation, route }: StackScreenProps<'Snap'>): Rea
           type={notice}
           onRetry={() => retryScan(location)}
           onRetake={cancelScan}
-          onPick={() => startScan('pick', location)}
+          onPick={() => startScan('pickPhoto', location)}
           onAddManually={() => navigation.replace('AddItem', { location })}
         />
       )}
@@ -81,8 +81,8 @@ export function SnapScreen({ navigation, route }: StackScreenProps<'Snap'>): Rea
             <ShutterBar
               canCapture={cameraStatus === 'ready' && scan.status === 'idle'}
               isTorchOn={isTorchOn}
-              onCapture={() => startScan('capture', location)}
-              onPick={() => startScan('pick', location)}
+              onCapture={() => startScan('capturePhoto', location)}
+              onPick={() => startScan('pickPhoto', location)}
               onToggleTorch={() => setIsTorchOn(!isTorchOn)}
             />
           </>

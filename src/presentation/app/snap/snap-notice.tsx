@@ -7,19 +7,19 @@ import { strings } from '@presentation/i18n/strings';
 import type { NoticeType } from './select-notice';
 import { SettingsLink } from './settings-link';
 
-type Remedy = 'settings' | 'retry' | 'retake' | 'pick';
+type RecoveryAction = 'settings' | 'retry' | 'retake' | 'pick';
 
-const NOTICES: Record<NoticeType, { picture: PictureId; remedies: Remedy[] }> = {
-  denied: { picture: 'camera', remedies: ['settings', 'pick'] },
-  'no-camera': { picture: 'camera', remedies: ['pick'] },
-  offline: { picture: 'cloud', remedies: [] },
-  limit: { picture: 'hourglass', remedies: [] },
-  timeout: { picture: 'hourglass', remedies: ['retry', 'retake'] },
-  unavailable: { picture: 'cloud', remedies: ['retry', 'retake'] },
-  unreadable: { picture: 'warning', remedies: ['retry', 'retake'] },
-  unauthenticated: { picture: 'warning', remedies: ['retry'] },
-  'invalid-request': { picture: 'warning', remedies: ['retake'] },
-  'photo-unusable': { picture: 'warning', remedies: ['retake'] },
+const NOTICES: Record<NoticeType, { picture: PictureId; actions: RecoveryAction[] }> = {
+  denied: { picture: 'camera', actions: ['settings', 'pick'] },
+  'no-camera': { picture: 'camera', actions: ['pick'] },
+  offline: { picture: 'cloud', actions: [] },
+  limit: { picture: 'hourglass', actions: [] },
+  timeout: { picture: 'hourglass', actions: ['retry', 'retake'] },
+  unavailable: { picture: 'cloud', actions: ['retry', 'retake'] },
+  unreadable: { picture: 'warning', actions: ['retry', 'retake'] },
+  unauthenticated: { picture: 'warning', actions: ['retry'] },
+  'invalid-request': { picture: 'warning', actions: ['retake'] },
+  'photo-unusable': { picture: 'warning', actions: ['retake'] },
 };
 
 interface SnapNoticeProps {
@@ -37,18 +37,18 @@ export function SnapNotice({
   onPick,
   onAddManually,
 }: SnapNoticeProps): ReactElement {
-  const { picture, remedies } = NOTICES[type];
+  const { picture, actions } = NOTICES[type];
   return (
     <ScreenScrollView>
       <EmptyState picture={picture} {...strings.snap.notices[type]}>
-        {remedies.includes('settings') && <SettingsLink />}
-        {remedies.includes('retry') && (
+        {actions.includes('settings') && <SettingsLink />}
+        {actions.includes('retry') && (
           <Button label={strings.common.tryAgain} icon="refresh" onPress={onRetry} />
         )}
-        {remedies.includes('retake') && (
+        {actions.includes('retake') && (
           <Button label={strings.snap.retake} icon="camera-outline" variant="tonal" onPress={onRetake} />
         )}
-        {remedies.includes('pick') && (
+        {actions.includes('pick') && (
           <Button label={strings.snap.library} icon="images-outline" variant="tonal" onPress={onPick} />
         )}
         <Button label={strings.snap.addManually} icon="add" variant="outline" onPress={onAddManually} />

@@ -5,7 +5,7 @@ import { Chip } from './chip';
 
 interface FoodChipProps {
   name: string;
-  /** Words the accessible name, such as "Add Milk". */
+  /** Returns the accessible name, such as "Add Milk". */
   describeAction: (displayName: string) => string;
   onSelect: (name: string) => void;
 }

@@ -43,8 +43,8 @@ export const snap = {
 
 export const review = {
   found: 'Found',
-  tickAll: 'Tick all',
-  tickNone: 'Untick all',
+  checkAll: 'Tick all',
+  uncheckAll: 'Untick all',
   orIsIt: 'Or is it',
   somethingElse: 'Something else',
   namedByUser: 'Your pick',

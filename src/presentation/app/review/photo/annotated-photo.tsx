@@ -10,7 +10,7 @@ import { PhotoImage } from '@presentation/base/widgets/photo-image';
 import { Pressable } from '@presentation/base/widgets/pressable';
 import { Text } from '@presentation/base/widgets/text';
 import { strings } from '@presentation/i18n/strings';
-import { createSpotBox, toRect, type Size } from './photo-geometry';
+import { createPointBox, toRect, type Size } from './photo-geometry';
 import { MAX_LABEL_WIDTH, positionLabels } from './position-labels';
 
 export interface PhotoAnnotations {
@@ -18,7 +18,7 @@ export interface PhotoAnnotations {
   selectedRowId: string | null;
   onSelectRow: (row: ReviewRow) => void;
   /** Called for a tap outside every box. */
-  onSelectSpot: (region: Region) => void;
+  onSelectPoint: (region: Region) => void;
 }
 
 function formatLabel(row: ReviewRow): string {
@@ -32,7 +32,7 @@ export function AnnotatedPhoto({
   rows,
   selectedRowId,
   onSelectRow,
-  onSelectSpot,
+  onSelectPoint,
 }: PhotoAnnotations & { photo: Photo; size: Size }): ReactElement {
   const styles = useStyles();
   const boxes = rows.flatMap((row) =>
@@ -55,9 +55,9 @@ export function AnnotatedPhoto({
         style={StyleSheet.absoluteFill}
         onStartShouldSetResponder={() => true}
         onResponderRelease={({ nativeEvent }) =>
-          onSelectSpot({
+          onSelectPoint({
             photoId: photo.id,
-            box: createSpotBox(nativeEvent.locationX, nativeEvent.locationY, size),
+            box: createPointBox(nativeEvent.locationX, nativeEvent.locationY, size),
           })
         }
       />

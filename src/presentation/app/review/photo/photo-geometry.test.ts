@@ -1,4 +1,4 @@
-import { createSpotBox, fitSize, positionCrop } from './photo-geometry';
+import { createPointBox, fitSize, positionCrop } from './photo-geometry';
 import { positionLabels } from './position-labels';
 
 const SIZE = { width: 400, height: 200 };
@@ -8,7 +8,7 @@ it('fits a portrait photo by its height', () => {
 });
 
 it('keeps the box of a corner tap inside the photo', () => {
-  expect(createSpotBox(400, 0, SIZE)).toEqual({ x: 0.84, y: 0, width: 0.16, height: 0.32 });
+  expect(createPointBox(400, 0, SIZE)).toEqual({ x: 0.84, y: 0, width: 0.16, height: 0.32 });
 });
 
 it('fills the crop window for a box at the edge of the photo', () => {

@@ -13,7 +13,7 @@ export interface Rect extends Size {
 }
 
 // The side of the box around a tapped point, as a fraction of the photo's long edge.
-const SPOT_BOX_FRACTION = 0.16;
+const POINT_BOX_FRACTION = 0.16;
 const CROP_MARGIN_FACTOR = 1.1;
 
 /** Returns the largest size with the aspect ratio of `content` that fits in `bounds`. */
@@ -27,8 +27,8 @@ export function toRect(box: Box, { width, height }: Size): Rect {
 }
 
 /** Returns a square box around the point (`left`, `top`) of a photo displayed at `size`. */
-export function createSpotBox(left: number, top: number, size: Size): Box {
-  const side = SPOT_BOX_FRACTION * Math.max(size.width, size.height);
+export function createPointBox(left: number, top: number, size: Size): Box {
+  const side = POINT_BOX_FRACTION * Math.max(size.width, size.height);
   const width = Math.min(1, side / size.width);
   const height = Math.min(1, side / size.height);
   return {

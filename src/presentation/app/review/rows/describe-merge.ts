@@ -2,7 +2,7 @@ import { formatShortAmount } from '@domain/amount/format-amount';
 import type { MergeOutcome } from '@domain/inventory/merge-items';
 import { strings } from '@presentation/i18n/strings';
 
-/** Words what adding a row would do to the kitchen, such as "Have 2, makes 6". */
+/** Describes what adding a row would do to the kitchen, such as "Have 2, makes 6". */
 export function describeMerge(outcome: MergeOutcome, isFromLabel: boolean): string {
   const { merge } = strings.item;
   if (outcome.type === 'created') return isFromLabel ? merge.fromLabel : merge.created;

@@ -51,7 +51,7 @@ export function ActiveSheet({ sheet, session, actions, onClose }: ActiveSheetPro
           onClose={onClose}
         />
       );
-    case 'spot':
+    case 'point':
       return (
         <NameSheet
           region={sheet.region}
