@@ -81,7 +81,7 @@ test.describe('a review with detections', () => {
   });
 
   test('leaving with edits asks first', async ({ page }) => {
-    await page.getByRole('button', { name: 'Untick all' }).click();
+    await page.getByRole('button', { name: 'Uncheck all' }).click();
     await page.getByRole('button', { name: 'Close' }).click();
     await page.getByRole('button', { name: 'Keep editing' }).click();
 

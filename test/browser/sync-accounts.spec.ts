@@ -15,7 +15,7 @@ function isFirestoreUrl(url: URL): boolean {
 test.describe('after signing out', () => {
   test.beforeEach(async ({ page, openApp }) => {
     await openApp({ rows: ROWS });
-    await getButton(page, 'Egg, 1 pcs').waitFor();
+    await getButton(page, 'Egg, 1 pc').waitFor();
     await getButton(page, 'Settings').click();
     await getButton(page, /^Sign out/).click();
     await getButton(page, /Google/).waitFor();
@@ -47,5 +47,5 @@ test('an empty device waits for a slow server instead of showing Onboarding', as
   await Promise.all(suspendedRoutes.map((route) => route.abort()));
   await page.unroute(isFirestoreUrl);
 
-  await expect(getButton(page, 'Egg, 1 pcs')).toBeVisible();
+  await expect(getButton(page, 'Egg, 1 pc')).toBeVisible();
 });

@@ -120,7 +120,7 @@ test('full storage is reported, and the edit can be saved once there is space', 
   await getButton(page, 'Save').click();
 
   await expect(getButton(page, 'Egg, 9 pcs')).toBeVisible();
-  await expect(getButton(page, 'Butter, 1 pcs')).toBeVisible();
+  await expect(getButton(page, 'Butter, 1 pc')).toBeVisible();
 });
 
 test('a corrupt stored row is reported and fetched again', async ({ page, network }) => {
@@ -131,10 +131,10 @@ test('a corrupt stored row is reported and fetched again', async ({ page, networ
 
   await expect(page.getByText('One entry on this device was damaged')).toBeVisible();
   await getButton(page, 'Done').click();
-  await expect(getButton(page, 'Butter, 1 pcs')).toBeVisible();
+  await expect(getButton(page, 'Butter, 1 pc')).toBeVisible();
 
   await network.setEmulatorState('reachable');
-  await expect(getButton(page, 'Egg, 1 pcs')).toBeVisible();
+  await expect(getButton(page, 'Egg, 1 pc')).toBeVisible();
 });
 
 test('an error in one screen offers a way back', async ({ page }) => {
@@ -149,13 +149,13 @@ test('an error in one screen offers a way back', async ({ page }) => {
     toLocaleString,
   );
   await getButton(page, 'Back').click();
-  await expect(getButton(page, 'Egg, 1 pcs')).toBeVisible();
+  await expect(getButton(page, 'Egg, 1 pc')).toBeVisible();
 });
 
 test('two tabs keep the offline edits of both', async ({ page, context, user }) => {
   const secondTab = await context.newPage();
   await secondTab.goto('/kitchen');
-  await getButton(secondTab, 'Egg, 1 pcs').waitFor();
+  await getButton(secondTab, 'Egg, 1 pc').waitFor();
   await context.setOffline(true);
   await setItemQuantity(page, 'Butter', 5);
   await setItemQuantity(secondTab, 'Egg', 9);

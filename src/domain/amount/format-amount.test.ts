@@ -7,6 +7,8 @@ describe('formatAmount', () => {
     [0.004, 'kg', '0.004 kg'],
     [1.5, 'cup', '1½ cups'],
     [0.333333, 'cup', '⅓ cup'],
+    [1, 'pcs', '1 pc'],
+    [2, 'pcs', '2 pcs'],
     [1, 'pack', '1 pack'],
     [2, 'pack', '2 packs'],
     [0.4, 'tsp', '0.4 tsp'],

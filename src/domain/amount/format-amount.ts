@@ -27,18 +27,22 @@ export function formatQuantityInput({ quantity, unit }: Amount): string {
   return quantity === null ? '' : formatQuantity(quantity, unit);
 }
 
-export function formatUnit(unit: string, quantity = 1): string {
+export function formatUnit(unit: string): string {
   // A lower-case "l" after a digit reads as the digit 1.
-  if (unit === 'l') return 'L';
+  return unit === 'l' ? 'L' : unit;
+}
+
+function inflectUnit(unit: string, quantity: number): string {
+  if (unit === 'pcs' && quantity <= 1) return 'pc';
   const hasPlural = unit === 'cup' || unit === 'pack';
-  return hasPlural && quantity > 1 ? `${unit}s` : unit;
+  return hasPlural && quantity > 1 ? `${unit}s` : formatUnit(unit);
 }
 
 /** Returns an empty string when the quantity is unknown. */
 export function formatAmount({ quantity, unit }: Amount): string {
   if (quantity === null) return '';
   const quantityText = formatQuantity(quantity, unit);
-  return unit === null ? quantityText : `${quantityText} ${formatUnit(unit, quantity)}`;
+  return unit === null ? quantityText : `${quantityText} ${inflectUnit(unit, quantity)}`;
 }
 
 /** Like formatAmount, but writes a count of pieces as a bare number. */

@@ -20,7 +20,7 @@ describe('scaleAmount', () => {
     [1, 'cup', 1 / 3, '⅓ cup'],
     [0.25, 'cup', 1 / 4, '1 tbsp'],
     [0.25, 'tsp', 1 / 12, '⅛ tsp'],
-    [1, 'pcs', 1 / 3, '½ pcs'],
+    [1, 'pcs', 1 / 3, '½ pc'],
     [5, null, 3 / 4, '4'],
     [1, 'bunch', 1.5, '1½ bunch'],
   ])('scales %d %s by %d to %s', (quantity, unit, factor, expected) => {

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatAmount } from '@domain/amount/format-amount';
+import { formatShortAmount } from '@domain/amount/format-amount';
 import type { Recipe } from '@domain/recipe/recipe';
 import { Badge } from '@presentation/base/widgets/badge';
 import { RowCard } from '@presentation/base/widgets/card';
@@ -18,7 +18,7 @@ export const IngredientList = memo(function IngredientList({ recipe }: { recipe:
           <FoodRow
             key={index}
             name={ingredient.name}
-            amount={formatAmount(ingredient)}
+            amount={formatShortAmount(ingredient)}
             details={ingredient.optional && <Badge label={strings.cooking.optional} tone="neutral" />}
           />
         ))}

@@ -16,7 +16,7 @@ export const account = {
   pitch: 'Snap a shelf, check what we found, and get meals that fit your time and your table.',
   privacy: 'Photos are read once and never stored.',
   signInFailures: {
-    cancelled: 'Sign-in was cancelled.',
+    cancelled: 'Sign-in was canceled.',
     refused: 'Sign-in was refused. Try again, or use another Google account.',
     unavailable: "Couldn't sign in. Check your connection and try again.",
   } satisfies Record<SignInFailure, string>,

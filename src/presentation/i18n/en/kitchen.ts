@@ -37,7 +37,7 @@ export const item = {
   missingTitle: 'This item is no longer in your kitchen',
   expiredTitle: 'Does this replace the old one?',
   replaceExpired: 'Replace the old one',
-  keepExpired: 'Keep both',
+  keepExpired: 'Add to the old one',
   describeUseName: (name: string): string => `Use the name ${name}`,
   describeTypicalDate: (date: string): string => `Usually keeps until ${date}`,
   describeExpired: (name: string): string =>

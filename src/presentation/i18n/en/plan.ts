@@ -118,6 +118,6 @@ export const plan = {
       `${week} · amounts for ${formatCount(householdSize, 'person', 'people')}`,
     describeShortfall: (amount: string): string => `You have some, but the week is ${amount} short`,
     describeMeal: (title: string, weekdays: readonly string[]): string => `${title} (${weekdays.join(', ')})`,
-    describeAdded: (count: number): string => `${formatCount(count, 'item')} added to your shopping list`,
+    describeAdded: (count: number): string => `${formatCount(count, 'item')} added to your list`,
   },
 };

@@ -60,8 +60,6 @@ export const recipe = {
   addMissing: 'Add missing to shopping list',
   allListed: 'All on your list',
   viewList: 'View list',
-  describeListed: (names: readonly string[]): string =>
-    `${names.length === 1 ? names[0] : formatCount(names.length, 'item')} added to your shopping list`,
 
   describeBrokenDiets: (diets: readonly Diet[]): string => `Not ${formatList(diets, 'or')}`,
   conflictTitle: "Doesn't fit your diet",

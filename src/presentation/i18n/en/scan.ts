@@ -43,8 +43,8 @@ export const snap = {
 
 export const review = {
   found: 'Found',
-  checkAll: 'Tick all',
-  uncheckAll: 'Untick all',
+  checkAll: 'Check all',
+  uncheckAll: 'Uncheck all',
   orIsIt: 'Or is it',
   somethingElse: 'Something else',
   namedByUser: 'Your pick',
@@ -75,8 +75,8 @@ export const review = {
   recount: 'These are the same ones',
   upToDate: 'Your kitchen was already up to date',
   describeRecount: (count: number): string =>
-    `${count === 1 ? '1 food is' : `${count} foods are`} already in your kitchen. Tick this so nothing is counted twice.`,
-  describeUnsureSection: (count: number): string => (count === 1 ? 'Check this one' : 'Check these'),
+    `${count === 1 ? '1 food is' : `${count} foods are`} already in your kitchen. Check this so nothing is counted twice.`,
+  describeUnsureSection: (count: number): string => (count === 1 ? 'Is this right?' : 'Are these right?'),
   describeRemove: (name: string): string => `Remove ${name}`,
   describeKeep: (name: string): string => `Keep ${name}`,
   describeBox: (name: string): string => `Find ${name} in the list`,

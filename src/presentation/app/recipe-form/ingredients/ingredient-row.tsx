@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import type { IngredientRowValues } from '@application/recipe-form/form-values';
-import { formatAmount } from '@domain/amount/format-amount';
+import { formatShortAmount } from '@domain/amount/format-amount';
 import { formatFoodName } from '@domain/food/inflect-name';
 import { useLayout } from '@presentation/base/hooks/use-layout';
 import { Badge } from '@presentation/base/widgets/badge';
@@ -24,7 +24,7 @@ export const IngredientRow = memo(function IngredientRow({
   onRemove,
 }: IngredientRowProps): ReactElement {
   const displayName = formatFoodName(name);
-  const amount = formatAmount({ quantity, unit });
+  const amount = formatShortAmount({ quantity, unit });
   const isAmountBelowName = useLayout().isNarrow && amount !== '';
   const description = [displayName, amount, optional && strings.recipeForm.optional]
     .filter(Boolean)

@@ -28,7 +28,7 @@ export function useNeedActions(recipe: Recipe): NeedActions {
 
     const context = { createId: adapters.createId, now: repository.getCurrentTime() };
     await commitChanges(shopForRecipe(rows, recipe, needs, context), {
-      undoMessage: strings.recipe.describeListed(unlistedNeeds.map(({ name }) => formatFoodName(name))),
+      undoMessage: strings.shopping.describeAdded(unlistedNeeds.map(({ name }) => formatFoodName(name))),
     });
   }
 
