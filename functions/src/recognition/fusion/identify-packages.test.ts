@@ -52,7 +52,7 @@ describe('a label names no product', () => {
     ['a drawer', 'FRUITS & VEGETABLES'],
     ['an inedible product', 'Milk & Honey / Hand Soap'],
     ['a word that resembles a food', 'BETTER'],
-    ['a misread packaging word', 'PEOTIN'],
+    ['a misread packaging word', 'SMOOTHE'],
     ['a word that contains a food', 'PRICE'],
     ['names of object properties', 'constructor / __proto__'],
   ])('with %s', (_, text) => {

@@ -32,7 +32,7 @@ function findClosestTerm(key: string): TermMatch | null {
   return minBy(matches, (match) => match.editCount) ?? null;
 }
 
-/** True for "peotin", which is more probably "protein" than "pectin". */
+/** True for "smoothe", which is more probably "smooth" than "smoothie". */
 function resemblesPackagingWord(key: string): boolean {
   return [...PACKAGING_WORDS].some((word) => distance(key, word) <= 1);
 }

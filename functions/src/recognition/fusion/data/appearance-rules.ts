@@ -17,6 +17,8 @@ export interface AppearanceRule {
 const GUESS_RELIABILITY = 0.15;
 const LOW_RELIABILITY = 0.35;
 const MEDIUM_RELIABILITY = 0.6;
+/** Enough for Likely and not for Sure: the class scores as high on a lookalike as on its own food. */
+const HIGH_RELIABILITY = 0.8;
 
 function isGreen({ hue, saturation }: HsvColor): boolean {
   return hue >= 68 && hue < 170 && saturation >= 0.3;
@@ -63,7 +65,7 @@ export const APPEARANCE_RULES: readonly AppearanceRule[] = [
   },
   { food: 'bread', labelerClass: 'bread' },
   { food: 'broccoli', labelerClass: 'broccoli', lookalikes: 'cauliflower, kale' },
-  { food: 'cabbage', labelerClass: 'cabbage', lookalikes: 'lettuce, spinach' },
+  { food: 'cabbage', labelerClass: 'cabbage', reliability: HIGH_RELIABILITY, lookalikes: 'lettuce, spinach' },
   { food: 'cake', labelerClass: 'cake' },
   { food: 'cantaloupe', labelerClass: 'cantaloupe', reliability: MEDIUM_RELIABILITY },
   { food: 'carrot', labelerClass: 'carrot', lookalikes: 'sweet potato' },
@@ -109,7 +111,7 @@ export const APPEARANCE_RULES: readonly AppearanceRule[] = [
   { food: 'milk', labelerClass: 'milk', lookalikes: 'yogurt, cream' },
   { food: 'muffin', labelerClass: 'muffin', reliability: MEDIUM_RELIABILITY },
   { food: 'mushroom', labelerClass: 'mushroom', lookalikes: 'garlic' },
-  { food: 'orange', labelerClass: 'orange', lookalikes: 'mandarin, lemon' },
+  { food: 'orange', labelerClass: 'orange', reliability: HIGH_RELIABILITY, lookalikes: 'mandarin, lemon' },
   { food: 'orange juice', labelerClass: 'juice', hasColor: isOrangeOrYellow, lookalikes: 'apple juice' },
   { food: 'pasta', labelerClass: 'pasta' },
   {
@@ -128,7 +130,12 @@ export const APPEARANCE_RULES: readonly AppearanceRule[] = [
     reliability: MEDIUM_RELIABILITY,
     lookalikes: 'red onion',
   },
-  { food: 'potato', labelerClass: 'potato', lookalikes: 'sweet potato, onion' },
+  {
+    food: 'potato',
+    labelerClass: 'potato',
+    reliability: HIGH_RELIABILITY,
+    lookalikes: 'sweet potato, onion',
+  },
   { food: 'pumpkin', labelerClass: 'pumpkin' },
   { food: 'radish', labelerClass: 'radish', lookalikes: 'beet, shallot' },
   { food: 'shrimp', labelerClass: 'shrimp', reliability: MEDIUM_RELIABILITY },
