@@ -39,3 +39,9 @@ export function convertQuantity(
   const to = getUnitScale(toUnit);
   return from.baseUnit === to.baseUnit ? roundQuantity((quantity * from.factor) / to.factor) : null;
 }
+
+/** Rounds pieces and packs up to the whole number that can be bought. Other units are unchanged. */
+export function roundUpCount({ quantity, unit }: Amount): Amount {
+  const isCount = unit === null || unit === 'pcs' || unit === 'pack';
+  return { quantity: isCount && quantity !== null ? Math.ceil(quantity) : quantity, unit };
+}

@@ -1,6 +1,7 @@
 import { convertQuantity, roundQuantity, type Amount } from '@domain/amount/amount';
 import type { Unit } from '@domain/amount/unit';
 import { convertFoodQuantity } from '@domain/food/convert-food-quantity';
+import { isPieceSizeAmbiguous } from '@domain/food/portions';
 import type { InventoryItem } from '@domain/inventory/inventory-item';
 
 /** An estimated quantity is rounded to a multiple of its unit's increment. */
@@ -15,17 +16,6 @@ const ESTIMATE_INCREMENTS: Record<Unit, number> = {
   tsp: 0.5,
   pack: 0.25,
 };
-
-/** Recipes count these foods in cloves, slices, stalks or leaves; kitchens often in bulbs, loaves or heads. */
-const PORTIONED_FOOD_PATTERN =
-  /(^| )(garlic|bread|sourdough|celery|lettuce|basil|mint|sage|thyme|rosemary|parsley|cilantro)$/;
-/** A larger count in the kitchen is assumed to be of portions too. */
-const MAX_WHOLE_PIECE_COUNT = 4;
-
-function isPieceSizeAmbiguous(item: InventoryItem): boolean {
-  const isSmallCount = item.unit === 'pcs' && (item.quantity ?? 0) <= MAX_WHOLE_PIECE_COUNT;
-  return isSmallCount && PORTIONED_FOOD_PATTERN.test(item.normalizedName);
-}
 
 /** Returns the amount in the unit of `item`, or null when the two amounts cannot be compared. */
 export function convertToItemUnit({ quantity, unit }: Amount, item: InventoryItem): number | null {

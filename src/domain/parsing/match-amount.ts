@@ -7,6 +7,8 @@ import { isMassOrVolume, matchUnit, type UnitConversion } from './match-unit';
 export interface TypedAmount {
   quantity: number;
   conversion: UnitConversion | null;
+  /** The container that follows a mass or volume, as in "400 g can". */
+  container?: UnitConversion;
 }
 
 interface Measure extends TypedAmount {
@@ -80,14 +82,18 @@ function matchFullMeasure(text: string): PrefixMatch<Measure> | null {
   if (conversion.unit === 'pcs' || conversion.unit === 'pack') return firstMeasure;
   const measure = applyAddition(firstMeasure);
   const rest = (matchAfterPrefix(measure.rest, EQUIVALENT_PREFIX, matchFullMeasure) ?? measure).rest;
-  return { value: { quantity: roundConverted(measure.value), conversion }, rest: skipContainer(rest) };
+  const container = matchContainer(rest);
+  return {
+    value: { quantity: roundConverted(measure.value), conversion, container: container?.value },
+    rest: container?.rest ?? rest,
+  };
 }
 
-/** Skips the "bag" of "500 g bag of rice". A final word is the name, as in "1 tsp cloves". */
-function skipContainer(text: string): string {
+/** Matches the "bag" of "500 g bag of rice". A final word is the name, as in "1 tsp cloves". */
+function matchContainer(text: string): PrefixMatch<UnitConversion> | null {
   const container = matchUnit(text.replace(PARENTHESIZED_SIZE, '').trimStart());
-  if (!container || isMassOrVolume(container.value)) return text;
-  return /^ [a-z]/i.test(container.rest) ? container.rest : text;
+  if (!container || isMassOrVolume(container.value)) return null;
+  return /^ [a-z]/i.test(container.rest) ? container : null;
 }
 
 /** Matches a count of items that each have a size: "2 x 400 g cans", "1 (14 oz) can", "2 x 500 g". */

@@ -1,5 +1,6 @@
 import { convertUnit, unitsOfMeasure } from 'parse-ingredient';
 import type { Unit } from '@domain/amount/unit';
+import { PORTION_NOUNS } from '@domain/food/portions';
 import type { PrefixMatch } from './match-number';
 
 /** How a typed unit is stored: one `id` equals `factor` of `unit`. A null `unit` has no measurable size. */
@@ -28,12 +29,12 @@ const MEASURES: Record<string, [Unit, ...string[]]> = {
   gallon: ['l', 'gals'],
 };
 const CENTILITER_SPELLINGS = 'cl centiliter centiliters centilitre centilitres';
-const CONTAINER_SPELLINGS = `pack packs packet packets package packages pk pks pkg pkgs pkt pkts can cans
-  tin tins jar jars bottle bottles btl box boxes bag bags bunch bunches carton cartons tub tubs pot pots
+const CONTAINER_SPELLINGS = `pack packs packet packets package packages pk pks pkg pkgs pkt pkts
+  jar jars bottle bottles btl box boxes bag bags bunch bunches carton cartons tub tubs pot pots
   container containers sachet sachets envelope envelopes pouch pouches punnet punnets tube tubes tray trays
   block blocks sack sacks case cases bundle bundles`;
-const PORTION_SPELLINGS = `piece pieces pc pcs pce ea each ct nos count unit units clove cloves slice slices
-  stalk stalks rib ribs sprig sprigs head heads bulb bulbs ear ears rasher rashers strip strips sheet sheets
+const PORTION_SPELLINGS = `piece pieces pc pcs pce ea each ct nos count unit units rib ribs
+  head heads bulb bulbs ear ears rasher rashers strip strips sheet sheets
   loaf loaves bar bars ball balls cube cubes roll rolls scoop scoops`;
 const UNMEASURED_SPELLINGS = `pinch pinches dash dashes splash splashes drop drops handful handfuls knob knobs
   drizzle sprinkling squeeze dollop dollops glug glugs inch inches " ” cm mm`;
@@ -63,6 +64,8 @@ const CONVERSIONS = new Map([
   ...createEntries(CENTILITER_SPELLINGS, { id: 'centiliter', unit: 'ml', factor: 10 }),
   ...createEntries('dessertspoon dessertspoons dsp', { id: 'dessertspoon', unit: 'tsp', factor: 2 }),
   ...createEntries(CONTAINER_SPELLINGS, { id: 'container', unit: 'pack', factor: 1 }),
+  ...createEntries('can cans tin tins', { id: 'can', unit: 'pack', factor: 1 }),
+  ...PORTION_NOUNS.flatMap((id) => createEntries(`${id} ${id}s`, { id, unit: 'pcs', factor: 1 })),
   ...createEntries(PORTION_SPELLINGS, { id: 'portion', unit: 'pcs', factor: 1 }),
   ...createEntries('stick sticks', { id: 'stick', unit: 'pcs', factor: 1 }),
   ...createEntries(UNMEASURED_SPELLINGS, { id: 'unmeasured', unit: null, factor: 1 }),

@@ -139,7 +139,6 @@ describe('parseLine names', () => {
   it.each([
     ['1 lb ground beef', 'ground beef'],
     ['500 g minced lamb', 'minced lamb'],
-    ['1 can chopped tomatoes', 'chopped tomato'],
     ['chopped tomatoes x2', 'chopped tomato'],
     ['1 tsp dried basil', 'dried basil'],
     ['2 tbsp chopped fresh basil', 'fresh basil'],
@@ -147,6 +146,20 @@ describe('parseLine names', () => {
     ['milk (oat)', 'oat milk'],
     ['pasta (gluten-free)', 'gluten-free pasta'],
   ])('keeps the word that changes the food in %j', expectName);
+
+  it.each([
+    ['1 can chopped tomatoes', 'canned chopped tomato'],
+    ['1 (14 oz) can tomatoes', 'canned tomato'],
+    ['400g tin of tomatoes', 'canned tomato'],
+    ['corn, 2 cans', 'canned corn'],
+    ['a tin of salmon', 'canned salmon'],
+  ])('distinguishes the canned food in %j from the fresh one', expectName);
+
+  it.each([
+    ['2 cans tuna', 'tuna'],
+    ['1 can black beans', 'black bean'],
+    ['6 cans of beer', 'beer'],
+  ])('keeps the name in %j, where the can does not change the food', expectName);
 
   it.each([
     ['4 cloves', 'clove', 4, 'pcs'],

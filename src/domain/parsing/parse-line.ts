@@ -1,5 +1,7 @@
 import { createFailure, createSuccess, type Result } from '@core/result';
 import type { Unit } from '@domain/amount/unit';
+import { findFood } from '@domain/food/find-food';
+import { PORTION_NOUNS } from '@domain/food/portions';
 import { countCharacters } from '@domain/validation/field-schemas';
 import { LIMITS } from '@domain/validation/limits';
 import { cleanLine } from './clean-line';
@@ -15,6 +17,8 @@ export interface ParsedLine {
   unit: Unit | null;
   /** False for a bare count ("2 milk"), whose `unit` is only the default, "pcs". */
   hasExplicitUnit: boolean;
+  /** What the pieces are: "clove" for "3 cloves garlic". */
+  portionNoun?: string;
   optional: boolean;
 }
 
@@ -38,6 +42,13 @@ function resolveAmount(amount: TypedAmount | null, name: string): Result<ParsedA
   return createSuccess({ quantity: quantity.value, unit, hasExplicitUnit: amount.conversion !== null });
 }
 
+/** Returns "canned tomato" for "tomato". A food that is usually sold in cans, such as tuna, keeps `name`. */
+function toCannedName(name: string): string {
+  const cannedName = `canned ${name}`;
+  const isDistinctFood = findFood(name)?.aisle !== 'canned' && findFood(cannedName)?.aisle === 'canned';
+  return isDistinctFood ? cannedName : name;
+}
+
 /** Parses one typed or pasted item, such as "2 lemons" or "milk 1,5 l". */
 export function parseLine(text: string): Result<ParsedLine, LineProblem> {
   const line = cleanLine(text);
@@ -45,10 +56,13 @@ export function parseLine(text: string): Result<ParsedLine, LineProblem> {
   const itemText = stripOptionalMarker(line);
   const { amount, clauses } = extractAmount(itemText);
   const isCounted = matchAmount(itemText)?.value.conversion === null;
-  const name = extractName(clauses, isCounted);
+  const isCanned = (amount?.container ?? amount?.conversion)?.id === 'can';
+  const typedName = extractName(clauses, isCounted);
+  const name = isCanned ? toCannedName(typedName) : typedName;
   const parsedAmount = resolveAmount(amount, name);
   if (name === '') return createFailure('no-name');
   if (countCharacters(name) > LIMITS.nameLength) return createFailure('name-too-long');
   if (!parsedAmount.ok) return parsedAmount;
-  return createSuccess({ name, ...parsedAmount.value, optional: itemText !== line });
+  const portionNoun = PORTION_NOUNS.find((noun) => noun === amount?.conversion?.id);
+  return createSuccess({ name, ...parsedAmount.value, portionNoun, optional: itemText !== line });
 }

@@ -38,6 +38,7 @@ describe('parseRecipeText', () => {
     ['Prep: 10 min | Cook: 25 min', 35],
     ['Prep Time\n10 mins\nTotal Time\n1 hr 5 mins', 65],
     ['Ready in 40 minutes', 40],
+    ['Serves 4 | 25 minutes', 25],
     ['Total time: 24 hours', null],
   ])('reads the minutes of %j as %j', (metadata, expected) => {
     expect(parseRecipeText(`Soup\n${metadata}\n${BODY}`).value.minutes).toBe(expected);

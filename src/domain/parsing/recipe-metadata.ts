@@ -32,12 +32,13 @@ export function findServings(text: string): number | null {
   return validateCount(Number(COUNT_BEFORE_LABEL.exec(text)?.[1]), LIMITS.servings);
 }
 
-/** Returns the total time that `text` states, or else the sum of its preparation and cooking times. */
+/** Returns the total time in `text`, else the sum of its labeled times, else its first unlabeled time. */
 export function findMinutes(text: string): number | null {
   const times = Array.from(text.matchAll(TIME_LABEL), ({ 1: label = '', index }) => ({
     isTotal: TOTAL_TIME_LABEL.test(label),
     seconds: findDurations(text.slice(index, index + MAX_METADATA_LENGTH))[0]?.seconds ?? 0,
   }));
-  const seconds = times.find(({ isTotal }) => isTotal)?.seconds ?? sumBy(times, 'seconds');
+  const total = times.length > 0 ? times.find(({ isTotal }) => isTotal) : findDurations(text)[0];
+  const seconds = total?.seconds ?? sumBy(times, 'seconds');
   return validateCount(seconds / 60, LIMITS.minutes);
 }

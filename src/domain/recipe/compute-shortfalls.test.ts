@@ -35,6 +35,19 @@ describe('computeShortfalls', () => {
     expect(listShortfalls([cheese], [['cheese', null, 'g']])).toEqual([]);
   });
 
+  it.each([
+    ['garlic clove', 'garlic'],
+    ['bread slice', 'bread'],
+  ])('assumes that one whole piece suffices for several of %j', (ingredientName, itemName) => {
+    expect(listShortfalls([[ingredientName, 3, 'pcs']], [[itemName, 1, 'pcs']])).toEqual([]);
+  });
+
+  it('compares the count of an item that is named as a portion', () => {
+    expect(listShortfalls([['garlic clove', 3, 'pcs']], [['garlic clove', 1, 'pcs']])).toEqual([
+      { quantity: 2, unit: 'pcs' },
+    ]);
+  });
+
   it('assumes that a pack suffices', () => {
     expect(listShortfalls([cheese], [['cheese', 1, 'pack']])).toEqual([]);
   });

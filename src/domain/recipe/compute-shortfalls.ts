@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy';
 import { roundQuantity, type Amount } from '@domain/amount/amount';
 import { convertFoodQuantity } from '@domain/food/convert-food-quantity';
 import { isStaple, type FoodMatcher } from '@domain/food/match-food';
+import { isPieceSizeAmbiguous } from '@domain/food/portions';
 import type { InventoryItem } from '@domain/inventory/inventory-item';
 import type { RecipeIngredient } from './recipe';
 
@@ -10,7 +11,7 @@ const MIN_SHORTFALL_RATIO = 0.01;
 
 /**
  * Allocates the ingredient's quantity from `items` and returns the part that they do not cover. Updates
- * `unallocatedRatios`. An item whose quantity is unknown or not convertible is assumed to suffice.
+ * `unallocatedRatios`. An item whose quantity is unknown, ambiguous or not convertible is assumed to suffice.
  */
 function allocateQuantity(
   { quantity, unit }: RecipeIngredient,
@@ -21,7 +22,7 @@ function allocateQuantity(
   for (const item of items) {
     const stock =
       item.quantity === null ? null : convertFoodQuantity(item.name, item.quantity, item.unit, unit);
-    if (stock === null) return 0;
+    if (stock === null || isPieceSizeAmbiguous(item)) return 0;
     const available = stock * (unallocatedRatios.get(item) ?? 1);
     const allocated = Math.min(available, remainder);
     if (allocated > 0) unallocatedRatios.set(item, (available - allocated) / stock);

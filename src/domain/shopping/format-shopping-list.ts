@@ -4,7 +4,7 @@ import type { Aisle } from '@domain/food/food';
 import { formatFoodName } from '@domain/food/inflect-name';
 import { groupByAisle } from './group-by-aisle';
 import type { ShoppingItem } from './shopping-item';
-import { listItemAmounts } from './shopping-list';
+import { listPurchaseAmounts } from './shopping-list';
 
 /** Returns "2 pcs + 200 g", or an empty string for no amounts. */
 export function formatAmounts(amounts: readonly Amount[]): string {
@@ -13,7 +13,7 @@ export function formatAmounts(amounts: readonly Amount[]): string {
 
 function formatLine(item: ShoppingItem): string {
   const name = formatFoodName(item.name);
-  const amountText = formatAmounts(listItemAmounts(item));
+  const amountText = formatAmounts(listPurchaseAmounts(item));
   return amountText === '' ? `- ${name}` : `- ${name} ${amountText}`;
 }
 

@@ -1,7 +1,7 @@
 import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 import uniq from 'lodash/uniq';
-import type { Amount } from '@domain/amount/amount';
+import { roundUpCount, type Amount } from '@domain/amount/amount';
 import { sumAmounts } from '@domain/amount/sum-amounts';
 import { deleteRow, putRow, type RowChange } from '@domain/household/row-change';
 import { LIMITS } from '@domain/validation/limits';
@@ -39,6 +39,12 @@ export function getManualAmounts(item: ShoppingItem): Amount[] {
 /** Returns the row's total per dimension, such as 2 pcs and 200 g. Empty when no quantity is known. */
 export function listItemAmounts(item: ShoppingItem): Amount[] {
   return sumAmounts([...getManualAmounts(item), ...listCountedSources(item.sources)]);
+}
+
+/** Returns the amounts to buy: 2 lemons when recipes need 1½. A total that was only typed is unchanged. */
+export function listPurchaseAmounts(item: ShoppingItem): Amount[] {
+  const amounts = listItemAmounts(item);
+  return listCountedSources(item.sources).length > 0 ? amounts.map(roundUpCount) : amounts;
 }
 
 export function listSourceTitles(item: ShoppingItem): string[] {

@@ -35,6 +35,33 @@ describe('toIncomingItems', () => {
     expect(toIncomingItems(row, [])).toMatchObject([{ name: 'butter' }]);
   });
 
+  it('uses the pantry for a name that the catalog lacks', () => {
+    expect(toIncomingItems(buildTypedRow('toilet paper'), [])).toMatchObject([{ location: 'pantry' }]);
+  });
+
+  it("rounds a recipe's count up to whole pieces", () => {
+    expect(toIncomingItems(buildRecipeRow('zucchini', 1.5, 'pcs'), [])).toMatchObject([{ quantity: 2 }]);
+  });
+
+  it('keeps a typed fraction', () => {
+    expect(toIncomingItems(buildTypedRow('watermelon', 0.5, 'pcs'), [])).toMatchObject([{ quantity: 0.5 }]);
+  });
+
+  it("does not store a recipe's spoon measure as the bought quantity", () => {
+    expect(toIncomingItems(buildRecipeRow('paprika', 1, 'tsp'), [])).toMatchObject([{ quantity: null }]);
+  });
+
+  it("stores a recipe's portions as the whole food with an unknown quantity", () => {
+    expect(toIncomingItems(buildRecipeRow('garlic clove', 2, 'pcs'), [])).toMatchObject([
+      { name: 'garlic', quantity: null },
+    ]);
+  });
+
+  it("keeps a recipe's measure that covers the shortfall of an existing row", () => {
+    const inventory = [buildItem('flour', { quantity: 1, unit: 'cup' })];
+    expect(toIncomingItems(buildRecipeRow('flour', 2, 'cup'), inventory)).toMatchObject([{ quantity: 2 }]);
+  });
+
   it('returns one item per dimension', () => {
     const [row] = addLine(addLine(buildRows(), 'tomato', 2, 'pcs'), 'tomato', 200, 'g').shopping;
     expect(toIncomingItems(row, [])).toMatchObject([

@@ -1,14 +1,16 @@
 import { roundQuantity, type Amount } from '@domain/amount/amount';
+import { isSpoonOrCup } from '@domain/amount/scale-amount';
 import { isUnit } from '@domain/amount/unit';
+import { findFood } from '@domain/food/find-food';
 import { normalizeName } from '@domain/food/normalize-name';
+import { isPortionedFood, removePortionNoun } from '@domain/food/portions';
 import { splitAlternatives } from '@domain/food/split-alternatives';
 import type { InventoryItem } from '@domain/inventory/inventory-item';
 import type { StorageLocation } from '@domain/inventory/location';
 import type { IncomingItem } from '@domain/inventory/merge-items';
-import { getUsualLocation } from '@domain/inventory/typed-food';
 import { matchUnit } from '@domain/parsing/match-unit';
 import type { ShoppingItem } from './shopping-item';
-import { listItemAmounts } from './shopping-list';
+import { getManualAmounts, listPurchaseAmounts } from './shopping-list';
 
 type InventoryAmount = Pick<IncomingItem, 'quantity' | 'unit'>;
 
@@ -29,27 +31,39 @@ function selectName({ name, sources }: ShoppingItem): string {
   return sources.length > 0 ? (splitAlternatives(name)[0] ?? name) : name;
 }
 
-/** Returns the food's usual location, unless the inventory has the food only elsewhere. */
-function selectLocation(name: string, inventory: readonly InventoryItem[]): StorageLocation {
-  const usualLocation = getUsualLocation(name);
-  const normalizedName = normalizeName(name);
-  const currentLocations = inventory
-    .filter((row) => row.normalizedName === normalizedName)
-    .map((row) => row.location);
+/** Returns the food's usual location, unless `sameFoodItems` are all elsewhere. */
+function selectLocation(name: string, sameFoodItems: readonly InventoryItem[]): StorageLocation {
+  // A purchase that the catalog lacks is often not food, such as paper towels.
+  const usualLocation = findFood(name)?.location ?? 'pantry';
+  const currentLocations = sameFoodItems.map((row) => row.location);
   return currentLocations.includes(usualLocation) ? usualLocation : (currentLocations[0] ?? usualLocation);
+}
+
+/** True when the row has only recipe measures that are not sold as such: 1 tsp paprika, 2 garlic cloves. */
+function isPackageSizeUnknown(item: ShoppingItem): boolean {
+  const isRecipeMeasure = ({ unit }: Amount): boolean =>
+    isSpoonOrCup(unit) || ((unit ?? 'pcs') === 'pcs' && isPortionedFood(item.name));
+  return getManualAmounts(item).length === 0 && listPurchaseAmounts(item).every(isRecipeMeasure);
 }
 
 /** Converts a bought row to the input of `mergeItems`: one item per dimension of its total. */
 export function toIncomingItems(item: ShoppingItem, inventory: readonly InventoryItem[]): IncomingItem[] {
   const name = selectName(item);
-  const location = selectLocation(name, inventory);
-  const knownAmounts = listItemAmounts(item).map((amount) => toInventoryAmount(amount, item));
-  const amounts = knownAmounts.length > 0 ? knownAmounts : [UNKNOWN_AMOUNT];
-  return amounts.map((amount) => ({
-    ...amount,
+  const normalizedName = normalizeName(name);
+  const sameFoodItems = inventory.filter((row) => row.normalizedName === normalizedName);
+  const baseItem: IncomingItem = {
+    ...UNKNOWN_AMOUNT,
     name,
-    location,
+    location: selectLocation(name, sameFoodItems),
     bestBefore: null,
     source: 'manual',
-  }));
+  };
+
+  // Storing the recipe's measure would delete the whole package from the inventory after one meal.
+  if (sameFoodItems.length === 0 && isPackageSizeUnknown(item)) {
+    return [{ ...baseItem, name: removePortionNoun(name) }];
+  }
+  const amounts = listPurchaseAmounts(item);
+  if (amounts.length === 0) return [baseItem];
+  return amounts.map((amount) => ({ ...baseItem, ...toInventoryAmount(amount, item) }));
 }

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatFoodName } from '@domain/food/inflect-name';
 import { formatAmounts } from '@domain/shopping/format-shopping-list';
 import type { ShoppingItem } from '@domain/shopping/shopping-item';
-import { listItemAmounts, listSourceTitles } from '@domain/shopping/shopping-list';
+import { listPurchaseAmounts, listSourceTitles } from '@domain/shopping/shopping-list';
 import { useLayout } from '@presentation/base/hooks/use-layout';
 import { SPACE } from '@presentation/base/theme/tokens';
 import { Badge } from '@presentation/base/widgets/badge';
@@ -40,7 +40,7 @@ export const ShoppingRow = memo(function ShoppingRow({
   const deleteItem = useCallback(() => onDelete(item), [item, onDelete]);
 
   const name = formatFoodName(item.name);
-  const amount = formatAmounts(listItemAmounts(item));
+  const amount = formatAmounts(listPurchaseAmounts(item));
   const recipeTitles = listSourceTitles(item).join(', ');
   const hasInlineButton = isInCheckedGroup && !isNarrow;
   const hasShortLabel = hasInlineButton && width / fontScale < MIN_FULL_LABEL_WIDTH;

@@ -33,13 +33,14 @@ function EntryRow({ entry: { text, result } }: { entry: ParsedEntry }): ReactEle
       </View>
     );
   }
+  const food = toTypedFood(result.value);
   return (
     <View style={styles.row}>
-      <Picture id={getFoodPicture(result.value.name)} size={24} />
+      <Picture id={getFoodPicture(food.name)} size={24} />
       <Text variant="label" style={styles.name}>
-        {formatFoodName(result.value.name)}
+        {formatFoodName(food.name)}
       </Text>
-      <AmountPill label={formatAmount(toTypedFood(result.value))} />
+      <AmountPill label={formatAmount(food)} />
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { roundUpCount } from '@domain/amount/amount';
 import { formatFoodName } from '@domain/food/inflect-name';
 import { formatAmounts } from '@domain/shopping/format-shopping-list';
 import { useLayout } from '@presentation/base/hooks/use-layout';
@@ -32,7 +33,7 @@ export function PurchaseActions({
   const [isConfirming, setIsConfirming] = useState(false);
   const name = formatFoodName(need.name);
   // For food that is in the kitchen, the amount to buy can be less than the amount that the row shows.
-  const amountText = isInKitchen ? formatAmounts(need.amounts) : '';
+  const amountText = isInKitchen ? formatAmounts(need.amounts.map(roundUpCount)) : '';
   const listLabel =
     listStatus === 'amount-differs'
       ? strings.recipe.updateList

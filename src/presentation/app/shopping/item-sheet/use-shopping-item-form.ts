@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { formatQuantityInput } from '@domain/amount/format-amount';
 import { quantityTextSchema } from '@domain/parsing/quantity-text-schema';
 import type { ShoppingItem } from '@domain/shopping/shopping-item';
-import { listItemAmounts, sumToNonEmpty } from '@domain/shopping/shopping-list';
+import { listPurchaseAmounts, sumToNonEmpty } from '@domain/shopping/shopping-list';
 import { itemFormSchema } from '@presentation/base/item-form/item-form-schema';
 
 const formSchema = itemFormSchema.pick({ name: true }).extend({
@@ -17,7 +17,7 @@ export type ShoppingItemForm = UseFormReturn<FormInput, unknown, ShoppingItemVal
 
 /** The form has one amount per dimension of the row's total, and at least one. */
 export function useShoppingItemForm(item: ShoppingItem): ShoppingItemForm {
-  const amounts = sumToNonEmpty(listItemAmounts(item)).map(({ quantity, unit }) => ({
+  const amounts = sumToNonEmpty(listPurchaseAmounts(item)).map(({ quantity, unit }) => ({
     quantity: formatQuantityInput({ quantity, unit }),
     unit: unit ?? 'pcs',
   }));
