@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
 import { pressControl, renderApp } from './render-app';
 
@@ -37,7 +37,8 @@ if (Platform.OS === 'ios') {
   it('shows a dialog above a sheet without a second Modal', async () => {
     await openShoppingItem();
     await fireEventAsync.changeText(screen.getByLabelText('Name'), 'lime');
-    await pressControl('Close');
+    // Not awaited, because the handler resolves only when the dialog closes.
+    fireEvent.press(screen.getByLabelText('Close'));
     await screen.findByLabelText('Discard');
     expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
   });
