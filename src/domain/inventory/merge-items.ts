@@ -33,7 +33,7 @@ export interface MergePlan {
   changes: PutChange<'inventory'>[];
 }
 
-interface MergeContext {
+export interface MergeContext {
   today: LocalDate;
   createId: () => string;
 }

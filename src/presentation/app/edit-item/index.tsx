@@ -1,13 +1,14 @@
-import pick from 'lodash/pick';
 import { useState, type ReactElement } from 'react';
-import { normalizeName } from '@domain/food/normalize-name';
-import { putRow } from '@domain/household/row-change';
+import { toLocalDate } from '@domain/calendar/local-date';
+import { formatInlineFoodName } from '@domain/food/inflect-name';
 import type { InventoryItem } from '@domain/inventory/inventory-item';
+import { planItemEdit } from '@domain/inventory/plan-item-edit';
 import { useCommit } from '@presentation/base/hooks/use-commit';
 import { useDeleteItem } from '@presentation/base/hooks/use-delete-item';
 import { useDiscardGuard } from '@presentation/base/hooks/use-discard-guard';
-import { useHousehold } from '@presentation/base/hooks/use-session';
+import { useHousehold, useSession } from '@presentation/base/hooks/use-session';
 import { useSingleFlight } from '@presentation/base/hooks/use-single-flight';
+import { pickEditedValues, submitItemForm } from '@presentation/base/item-form/form-actions';
 import { ItemFields } from '@presentation/base/item-form/item-fields';
 import type { ItemFormOutput } from '@presentation/base/item-form/item-form-schema';
 import { useItemForm } from '@presentation/base/item-form/use-item-form';
@@ -20,11 +21,11 @@ import { strings } from '@presentation/i18n/strings';
 import type { StackScreenProps } from '@presentation/navigation/routes';
 
 function EditItemForm({ item, onDone }: { item: InventoryItem; onDone: () => void }): ReactElement {
+  const { household, adapters } = useSession();
   const commitChanges = useCommit();
   const deleteItem = useDeleteItem();
   const form = useItemForm(item);
-  const { isDirty, dirtyFields } = form.formState;
-  const allowLeaving = useDiscardGuard(isDirty);
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   const leaveAfter = useSingleFlight(async (save: () => Promise<boolean>) => {
     if (!(await save())) return;
@@ -34,10 +35,13 @@ function EditItemForm({ item, onDone }: { item: InventoryItem; onDone: () => voi
 
   function saveItem(values: ItemFormOutput): Promise<boolean> {
     // Only edited fields are written, which keeps what another device changed in the meantime.
-    const editedItem = { ...item, ...pick(values, Object.keys(dirtyFields)) };
-    return commitChanges([
-      putRow('inventory', { ...editedItem, normalizedName: normalizeName(editedItem.name) }),
-    ]);
+    const editedItem = { ...item, ...pickEditedValues(form, values) };
+    const { changes, isMerged } = planItemEdit(household.getState().inventory, editedItem, {
+      today: toLocalDate(new Date()),
+      createId: adapters.createId,
+    });
+    const undoMessage = strings.item.describeMerged(formatInlineFoodName(editedItem.name));
+    return commitChanges(changes, isMerged ? { undoMessage } : {});
   }
 
   return (
@@ -59,7 +63,7 @@ function EditItemForm({ item, onDone }: { item: InventoryItem; onDone: () => voi
       footer={
         <Button
           label={strings.common.save}
-          onPress={form.handleSubmit((values) => leaveAfter(() => saveItem(values)))}
+          onPress={() => submitItemForm(form, (values) => leaveAfter(() => saveItem(values)))}
         />
       }
     >

@@ -1,18 +1,15 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { toTypedFood } from '@domain/inventory/typed-food';
-import type { ParsedLine } from '@domain/parsing/parse-line';
 import type { ScanSession } from '@domain/scan/scan-session';
 import { listKeptRows } from '@domain/scan/submit-session';
 import { Screen } from '@presentation/base/layout/screen';
 import { StackHeader } from '@presentation/base/layout/stack-header';
-import { QuickAddField } from '@presentation/base/quick-add/quick-add-field';
-import { Button } from '@presentation/base/widgets/button';
 import { strings } from '@presentation/i18n/strings';
 import { LocationChip } from './location-chip';
 import type { PhotoAnnotations } from './photo/annotated-photo';
 import { PhotoPanel } from './photo/photo-panel';
 import { PhotoViewer } from './photo/photo-viewer';
+import { ReviewFooter } from './review-footer';
 import { ReviewList } from './review-list';
 import { AddPhoto } from './sections/add-photo';
 import { UnnamedStrip } from './sections/unnamed-strip';
@@ -38,11 +35,6 @@ export function ReviewEditor({
   const revealRow = useCallback((rowId: string) => setScrollTarget({ rowId }), []);
   const actions = useReviewActions({ selectRow, revealRow, openSheet: setSheet });
   const keptCount = listKeptRows(session).length;
-
-  function addLines(lines: ParsedLine[]): boolean {
-    actions.addFoods(lines.map(toTypedFood));
-    return true;
-  }
 
   const annotations: PhotoAnnotations = {
     rows: session.rows,
@@ -84,17 +76,7 @@ export function ReviewEditor({
           }
         />
       }
-      footer={
-        <>
-          <QuickAddField label={strings.review.quickAdd} previewPosition="above" onAdd={addLines} />
-          <Button
-            label={strings.item.submit}
-            count={keptCount}
-            disabled={keptCount === 0}
-            onPress={onSubmit}
-          />
-        </>
-      }
+      footer={<ReviewFooter keptCount={keptCount} onAddFoods={actions.addFoods} onSubmit={onSubmit} />}
     >
       <View style={bodyStyle}>
         {isPinned && photoPanel}

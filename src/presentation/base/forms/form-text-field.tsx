@@ -31,7 +31,10 @@ export function FormTextField<Values extends FieldValues, Output>({
         ref={ref}
         value={value}
         onChangeText={onChange}
-        onBlur={onBlur}
+        onBlur={(event) => {
+          onBlur();
+          props.onBlur?.(event);
+        }}
         isInvalid={invalid}
       />
     </Field>

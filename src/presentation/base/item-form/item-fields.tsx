@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatUnit } from '@domain/amount/format-amount';
 import { UNITS } from '@domain/amount/unit';
 import { LOCATIONS } from '@domain/inventory/location';
+import { parseNameWithAmount } from '@domain/inventory/typed-food';
 import { ChipSelect } from '@presentation/base/forms/chip-select';
 import { Field } from '@presentation/base/forms/field';
 import { FormTextField } from '@presentation/base/forms/form-text-field';
@@ -13,17 +14,17 @@ import { SPACE } from '@presentation/base/theme/tokens';
 import { SegmentedControl } from '@presentation/base/widgets/segmented-control';
 import { strings } from '@presentation/i18n/strings';
 import { BestBeforeField } from './best-before-field';
+import { moveAmountFromName, USER_EDIT } from './form-actions';
 import type { ItemForm } from './use-item-form';
 
-// "Touched" records that the user chose a value, even when it equals the preset one.
-const USER_EDIT = { shouldDirty: true, shouldTouch: true, shouldValidate: true };
-
 /** The fields of one food, shared by adding, editing and reviewing. */
-export function ItemFields({ form: { control, setValue, setFocus } }: { form: ItemForm }): ReactElement {
+export function ItemFields({ form }: { form: ItemForm }): ReactElement {
+  const { control, setValue, setFocus } = form;
   const [name, unit, location] = useWatch({ control, name: ['name', 'unit', 'location'] });
   const { dirtyFields } = useFormState({ control });
 
   function selectName(selectedName: string): void {
+    moveAmountFromName(form);
     setValue('name', selectedName, USER_EDIT);
     setFocus('quantity');
   }
@@ -41,9 +42,14 @@ export function ItemFields({ form: { control, setValue, setFocus } }: { form: It
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus('quantity')}
+          onBlur={() => moveAmountFromName(form)}
         />
         {dirtyFields.name && (
-          <FoodSuggestions query={name} describeAction={strings.item.describeUseName} onSelect={selectName} />
+          <FoodSuggestions
+            query={parseNameWithAmount(name)?.name ?? name}
+            describeAction={strings.item.describeUseName}
+            onSelect={selectName}
+          />
         )}
       </View>
       <FormTextField

@@ -46,6 +46,7 @@ export const item = {
     `${name} would add up to more than ${formatNumber(LIMITS.quantity)}. Use less, or a larger unit.`,
   describeAdded: (names: readonly string[]): string =>
     `${names.length === 1 ? names[0] : formatCount(names.length, 'item')} added to your kitchen`,
+  describeMerged: (name: string): string => `Added to the ${name} you already had`,
   merge: {
     created: 'New',
     fromLabel: 'From the label',

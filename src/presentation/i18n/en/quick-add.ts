@@ -4,6 +4,7 @@ import { formatCount, formatNumber } from './format-count';
 
 export const quickAdd = {
   describeAddAll: (count: number): string => `Add ${formatCount(count, 'item')}`,
+  notAdded: 'Fix this text or clear it first',
   lineProblems: {
     'no-name': 'Add the name of the food',
     'name-too-long': `The name is over ${LIMITS.nameLength} characters`,

@@ -41,7 +41,6 @@ export const recipeForm = {
   ingredientsRequired: 'Add at least one ingredient',
   describeIngredientLimit: (capacity: number): string =>
     describeLimit(`${LIMITS.ingredientCount} ingredients`, capacity),
-  notAdded: 'Fix this text or clear it before you save',
 
   steps: 'Steps',
   addStep: 'Add a step',

@@ -28,7 +28,7 @@ export function AddIngredientField({ form, rowCount, onAdd }: AddIngredientField
     if (exceedsLimit) return recipeForm.describeIngredientLimit(capacity);
     if (isRejected) {
       const failure = results.find((result) => !result.ok)?.failure;
-      return failure ? quickAdd.lineProblems[failure] : recipeForm.notAdded;
+      return failure ? quickAdd.lineProblems[failure] : quickAdd.notAdded;
     }
     return errors.ingredients && rowCount === 0 ? recipeForm.ingredientsRequired : undefined;
   }

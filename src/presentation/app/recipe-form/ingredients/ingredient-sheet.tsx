@@ -7,6 +7,7 @@ import { ingredientRowSchema, type IngredientRowValues } from '@application/reci
 import { formatQuantityInput, formatUnit } from '@domain/amount/format-amount';
 import { UNITS } from '@domain/amount/unit';
 import { singularizeName } from '@domain/food/inflect-name';
+import { parseNameWithAmount } from '@domain/inventory/typed-food';
 import { quantityTextSchema } from '@domain/parsing/quantity-text-schema';
 import { ChipSelect } from '@presentation/base/forms/chip-select';
 import { Field } from '@presentation/base/forms/field';
@@ -44,11 +45,13 @@ export function IngredientSheet({ ingredient, onSave, onClose }: IngredientSheet
   function saveIngredient(values: IngredientRowValues): void {
     // The field shows a rounded quantity, so an unedited one keeps its stored precision.
     const quantity = dirtyFields.quantity ? values.quantity : ingredient.quantity;
+    const typedFood = dirtyFields.name && !dirtyFields.quantity ? parseNameWithAmount(values.name) : null;
     onSave({
       ...values,
       name: singularizeName(values.name),
       quantity,
       unit: quantity === null ? null : values.unit,
+      ...typedFood,
     });
     onClose();
   }

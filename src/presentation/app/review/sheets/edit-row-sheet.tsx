@@ -1,7 +1,7 @@
-import pick from 'lodash/pick';
 import type { ReactElement } from 'react';
 import type { RowEdit } from '@domain/scan/edit-session';
 import { confirmDiscard } from '@presentation/base/hooks/use-discard-guard';
+import { pickEditedValues, submitItemForm } from '@presentation/base/item-form/form-actions';
 import { ItemFields } from '@presentation/base/item-form/item-fields';
 import type { ItemFormOutput } from '@presentation/base/item-form/item-form-schema';
 import { useItemForm } from '@presentation/base/item-form/use-item-form';
@@ -17,11 +17,11 @@ interface EditRowSheetProps {
 
 export function EditRowSheet({ initialValues, onSave, onClose }: EditRowSheetProps): ReactElement {
   const form = useItemForm(initialValues);
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty } = form.formState;
 
   function saveRow(values: ItemFormOutput): void {
     // An unedited location is left out, so that the row keeps following the review's location.
-    onSave({ ...pick(values, Object.keys(dirtyFields)), unit: values.unit, kept: true });
+    onSave({ ...pickEditedValues(form, values), unit: values.unit, kept: true });
     onClose();
   }
 
@@ -33,7 +33,7 @@ export function EditRowSheet({ initialValues, onSave, onClose }: EditRowSheetPro
     <Sheet
       title={strings.screenTitles.EditItem}
       onClose={closeSheet}
-      footer={<Button label={strings.common.save} onPress={form.handleSubmit(saveRow)} />}
+      footer={<Button label={strings.common.save} onPress={() => submitItemForm(form, saveRow)} />}
     >
       <ItemFields form={form} />
     </Sheet>

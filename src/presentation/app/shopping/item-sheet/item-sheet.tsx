@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import isEqual from 'lodash/isEqual';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { parseNameWithAmount } from '@domain/inventory/typed-food';
 import { editShoppingItem } from '@domain/shopping/edit-shopping-list';
 import type { ShoppingItem } from '@domain/shopping/shopping-item';
 import { listItemAmounts } from '@domain/shopping/shopping-list';
@@ -41,7 +42,9 @@ export function ItemSheet({ initialItem, onDelete, onClose }: ItemSheetProps): R
     // The fields hold rounded quantities, which must not overwrite an exact total that was not edited.
     const hasEditedAmounts = !isEqual(form.getValues('amounts'), defaultValues?.amounts);
     const amounts = hasEditedAmounts ? values.amounts : listItemAmounts(item);
-    return commitChanges(editShoppingItem(items, item, { name: values.name, amounts }));
+    const typedFood = hasEditedAmounts || values.name === item.name ? null : parseNameWithAmount(values.name);
+    const edit = typedFood ? { name: typedFood.name, amounts: [typedFood] } : { name: values.name, amounts };
+    return commitChanges(editShoppingItem(items, item, edit));
   }
 
   async function requestClose(): Promise<boolean> {
