@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createConnectivity } from './connectivity';
 
 describe('createConnectivity', () => {
@@ -11,6 +12,13 @@ describe('createConnectivity', () => {
     const listener = jest.fn();
     createConnectivity().observeOnline(listener);
     expect(listener.mock.calls).toEqual([[expected]]);
+  });
+
+  it('refreshes the state when the app returns to the foreground', () => {
+    createConnectivity();
+    const [, handleAppState] = AppState.addEventListener.mock.lastCall;
+    handleAppState('active');
+    expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
   });
 
   it('disables the reachability polling', () => {
