@@ -1,4 +1,5 @@
 import { isStaple } from '@domain/food/match-food';
+import { fitsTimeAndAppliances } from '@domain/recipe/meal-query';
 import type { Recipe } from '@domain/recipe/recipe';
 import { checkRecipeDiets } from '@domain/recipe/recipe-diets';
 import { scaleRecipe } from '@domain/recipe/scale-recipe';
@@ -13,8 +14,7 @@ function meetsConstraints(
   { profile, mealType, time }: MealRequest,
 ): boolean {
   if (recipe.mealType !== 'any' && recipe.mealType !== mealType) return false;
-  if (time !== null && (recipe.minutes ?? Infinity) > time) return false;
-  if (!recipe.appliances.every((appliance) => profile.appliances.includes(appliance))) return false;
+  if (!fitsTimeAndAppliances(recipe, time, profile.appliances)) return false;
   const { conflicts, unknownIngredients } = checkRecipeDiets(recipe.ingredients, profile.diets, matcher);
   return conflicts.length === 0 && unknownIngredients.length === 0;
 }

@@ -17,6 +17,10 @@ export function putRow<Name extends CollectionName>(collection: Name, row: RowTy
   return { type: 'put', collection, row };
 }
 
+export function getChangedRowId(change: RowChange): string {
+  return change.type === 'put' ? change.row.id : change.id;
+}
+
 export function deleteRow(collection: CollectionName, id: string): DeleteChange {
   return { type: 'delete', collection, id };
 }

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import type { CollectionName, HouseholdRows, RowTypes } from './collections';
-import { deleteRow, putRow, type RowChange } from './row-change';
+import { deleteRow, getChangedRowId, putRow, type RowChange } from './row-change';
 
 function findRow<Name extends CollectionName>(
   rows: HouseholdRows,
@@ -23,7 +23,7 @@ export function createUndoChanges(
 ): RowChange[] {
   return changes.flatMap((change) => {
     const { collection } = change;
-    const id = change.type === 'put' ? change.row.id : change.id;
+    const id = getChangedRowId(change);
     if (!isEqual(findRow(current, collection, id), findRow(after, collection, id))) return [];
 
     const previousRow = findRow(before, collection, id);

@@ -1,7 +1,7 @@
 import xor from 'lodash/xor';
 import * as z from 'zod';
 import { profileSchema, type ProfileSettings } from '@domain/profile/profile';
-import { MEAL_SLOTS, type MealSlot } from './recipe';
+import { MEAL_SLOTS, type MealSlot, type Recipe } from './recipe';
 
 /** In minutes. Null is no limit. */
 export const TIME_LIMITS = [15, 30, 45, 60, 90, null] as const;
@@ -46,4 +46,14 @@ export function findClassicsExclusion({
 }: Pick<ProfileSettings, 'appliances'> & { time: number | null }): 'appliances' | 'time-limit' | null {
   if (!appliances.includes('stovetop') && !appliances.includes('oven')) return 'appliances';
   return time === null ? null : 'time-limit';
+}
+
+/** A recipe with unknown `minutes` fits no time limit. */
+export function fitsTimeAndAppliances(
+  recipe: Recipe,
+  time: number | null,
+  appliances: ProfileSettings['appliances'],
+): boolean {
+  const fitsTime = time === null || (recipe.minutes !== null && recipe.minutes <= time);
+  return fitsTime && recipe.appliances.every((appliance) => appliances.includes(appliance));
 }

@@ -5,7 +5,7 @@ import { listUseSoonItems } from '@domain/inventory/freshness';
 import type { InventoryItem } from '@domain/inventory/inventory-item';
 import { computeCoverage, type Coverage } from './coverage';
 import { findRecipe } from './find-recipe';
-import type { MealQuery } from './meal-query';
+import { fitsTimeAndAppliances, type MealQuery } from './meal-query';
 import type { Recipe } from './recipe';
 import { checkRecipeDiets } from './recipe-diets';
 
@@ -26,8 +26,7 @@ interface SummaryContext {
 
 function meetsConstraints(recipe: Recipe, { query, matcher }: SummaryContext): boolean {
   return (
-    (query.time === null || (recipe.minutes !== null && recipe.minutes <= query.time)) &&
-    recipe.appliances.every((appliance) => query.appliances.includes(appliance)) &&
+    fitsTimeAndAppliances(recipe, query.time, query.appliances) &&
     checkRecipeDiets(recipe.ingredients, query.diets, matcher).conflicts.length === 0
   );
 }

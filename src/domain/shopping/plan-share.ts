@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import unionBy from 'lodash/unionBy';
 import type { Amount } from '@domain/amount/amount';
-import type { RowChange } from '@domain/household/row-change';
+import { getChangedRowId, type RowChange } from '@domain/household/row-change';
 import type { PlanEntry } from '@domain/plan/plan-entry';
 import { relinkSources, type ShoppingRows } from './add-recipe-needs';
 import type { ShoppingItem, ShoppingSource } from './shopping-item';
@@ -46,7 +46,7 @@ export function listShareReductions(rows: ShoppingRows, entry: PlanEntry): Share
 }
 
 function getRowKey(change: RowChange): string {
-  return `${change.collection}/${change.type === 'put' ? change.row.id : change.id}`;
+  return `${change.collection}/${getChangedRowId(change)}`;
 }
 
 /**
