@@ -35,7 +35,9 @@ function describeProblem(problem: BackgroundProblem): string {
     case 'draft-failed':
       return "Unfinished work couldn't be kept on this device. Finish it before you close the app.";
     case 'corrupt-row':
-      return 'One entry on this device was damaged and is being restored from your account. Everything else is fine.';
+      return problem.collection
+        ? `An entry in your ${COLLECTION_NAMES[problem.collection]} was damaged and is being restored from your account. Everything else is fine.`
+        : 'A recent change on this device was damaged and may be missing. Everything else is fine.';
     case 'write-refused':
       return `The server didn't accept a change to ${problem.rowLabel ? `“${problem.rowLabel}” in ` : ''}your ${COLLECTION_NAMES[problem.collection]}, so it was undone.`;
   }
