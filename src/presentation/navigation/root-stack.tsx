@@ -5,6 +5,7 @@ import { useTheme } from '@presentation/base/theme/theme';
 import { strings } from '@presentation/i18n/strings';
 import { createLinking } from './linking';
 import type { StackParams } from './routes';
+import { STACK_PRESENTATION } from './scene';
 import { renderScreenBoundary } from './screen-boundary';
 
 export const Stack = createNativeStackNavigator<StackParams>();
@@ -42,7 +43,10 @@ export function RootStack({ paths, children }: RootStackProps): ReactElement {
 
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ formatter: formatDocumentTitle }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenBoundary}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
+        screenLayout={renderScreenBoundary}
+      >
         {children}
       </Stack.Navigator>
     </NavigationContainer>

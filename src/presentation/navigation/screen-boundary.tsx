@@ -5,6 +5,7 @@ import { Screen, ScreenScrollView } from '@presentation/base/layout/screen';
 import { Button } from '@presentation/base/widgets/button';
 import { EmptyState } from '@presentation/base/widgets/empty-state';
 import { strings } from '@presentation/i18n/strings';
+import { Scene } from './scene';
 
 function ScreenFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
   const navigation = useNavigation();
@@ -24,5 +25,9 @@ function ScreenFallback({ resetErrorBoundary }: FallbackProps): ReactElement {
 
 /** A navigator's `screenLayout`: an error in one screen leaves the rest of the app usable. */
 export function renderScreenBoundary({ children }: { children: ReactElement }): ReactElement {
-  return <ErrorBoundary FallbackComponent={ScreenFallback}>{children}</ErrorBoundary>;
+  return (
+    <Scene>
+      <ErrorBoundary FallbackComponent={ScreenFallback}>{children}</ErrorBoundary>
+    </Scene>
+  );
 }

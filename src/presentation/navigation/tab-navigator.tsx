@@ -10,7 +10,6 @@ import { useLayout } from '@presentation/base/hooks/use-layout';
 import type { TabParams } from './routes';
 import { renderScreenBoundary } from './screen-boundary';
 import { TabBar } from './tab-bar';
-import { TabScene } from './tab-scene';
 
 const Tab = createBottomTabNavigator<TabParams>();
 
@@ -21,7 +20,7 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       backBehavior="history"
       tabBar={(props) => <TabBar {...props} />}
-      screenLayout={(props) => <TabScene>{renderScreenBoundary(props)}</TabScene>}
+      screenLayout={renderScreenBoundary}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Kitchen" component={KitchenScreen} />
