@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import noop from 'lodash/noop';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 import type { HouseholdSnapshot } from '@domain/household/household-repository';
 import { useSession } from './use-session';
@@ -9,10 +8,20 @@ export function useFocusedHousehold<Selection>(
   select: (snapshot: HouseholdSnapshot) => Selection,
 ): Selection {
   const { household } = useSession();
-  const isFocused = useIsFocused();
+  // useIsFocused would render the caller on every focus change, even with unchanged data.
+  const navigation = useNavigation();
   const subscribe = useCallback(
-    (listener: () => void) => (isFocused ? household.subscribe(listener) : noop),
-    [household, isFocused],
+    (listener: () => void) => {
+      const unsubscribeFromFocus = navigation.addListener('focus', listener);
+      const unsubscribeFromHousehold = household.subscribe(() => {
+        if (navigation.isFocused()) listener();
+      });
+      return () => {
+        unsubscribeFromFocus();
+        unsubscribeFromHousehold();
+      };
+    },
+    [household, navigation],
   );
   return useSyncExternalStore(subscribe, () => select(household.getState()));
 }

@@ -4,6 +4,9 @@ import { Platform } from 'react-native';
 import { SPACE } from '@presentation/base/theme/tokens';
 import { CardSegment } from '@presentation/base/widgets/card';
 
+/** The distance beyond the viewport within which rows are mounted. FlashList's default on the web is 500. */
+const DRAW_DISTANCE = 150;
+
 export interface RowGroup<Key extends string, Row> {
   key: Key;
   rows: readonly Row[];
@@ -62,6 +65,7 @@ export function GroupedList<Key extends string, Row extends { id: string }>({
           </CardSegment>
         )
       }
+      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={header}
       // Otherwise the list would follow a row that moves to another group.
       maintainVisibleContentPosition={{ disabled: true }}

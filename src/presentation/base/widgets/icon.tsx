@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from '@presentation/base/theme/colors';
 import { useTheme } from '@presentation/base/theme/theme';
 
@@ -12,6 +12,6 @@ interface IconProps {
 }
 
 /** Decorative: the control around it carries the accessible name. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={useTheme().colors[color]} aria-hidden />;
-}
+});

@@ -1,7 +1,8 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@presentation/base/theme/colors';
-import { useTheme } from '@presentation/base/theme/theme';
+import { createStylesHook } from '@presentation/base/theme/theme';
 import { TYPOGRAPHY, type TextVariant } from '@presentation/base/theme/typography';
 
 interface TextProps extends NativeTextProps {
@@ -18,11 +19,11 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
-  return (
-    <NativeText {...props} style={[TYPOGRAPHY[variant], styles[align], { color: colors[color] }, style]} />
-  );
+  const colorStyles = useColorStyles();
+  return <NativeText {...props} style={[TYPOGRAPHY[variant], styles[align], colorStyles[color], style]} />;
 }
+
+const useColorStyles = createStylesHook(({ colors }) => mapValues(colors, (color) => ({ color })));
 
 const styles = StyleSheet.create({
   left: { textAlign: 'left' },

@@ -89,8 +89,9 @@ export function WeekGrid({
         onContentSizeChange={scrollToToday}
         contentContainerStyle={[styles.grid, !hasColumns && styles.stackedGrid]}
       >
-        {dates.map((date) => (
-          <View key={date} style={styles.day}>
+        {dates.map((date, weekdayIndex) => (
+          // With this key, a change of week updates the cells instead of remounting them.
+          <View key={weekdayIndex} style={styles.day}>
             <DayBadge date={date} isToday={date === today} />
             <View style={[styles.cells, hasColumns && styles.columns]}>
               {MEAL_SLOTS.map((slot) => renderCell({ date, slot }))}

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { IngredientGroups } from '@domain/recipe/ingredient-status';
 import type { Recipe } from '@domain/recipe/recipe';
@@ -16,6 +16,9 @@ import { CoverageSummary } from './coverage-summary';
 import { IngredientRow } from './ingredient-row';
 import { useIngredientList } from './use-ingredient-list';
 import { useNeedActions } from './use-need-actions';
+
+/** The rows that fit on a phone under the cover. The others mount right after the first frame. */
+const INITIAL_ROW_COUNT = 5;
 
 function AllListedNotice(): ReactElement {
   const styles = useStyles();
@@ -49,14 +52,19 @@ export function IngredientList({ recipe, servings, planEntryId }: IngredientList
     planEntryId,
   );
   const actions = useNeedActions(recipe);
+  const mountedRowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
+  const mountedStatuses = [...groups.missing, ...groups.have, ...groups.staples, ...groups.optional].slice(
+    0,
+    mountedRowCount,
+  );
 
   function renderGroup(groupName: keyof IngredientGroups, hint?: string): ReactElement | null {
-    const statuses = groups[groupName];
+    const statuses = groups[groupName].filter((status) => mountedStatuses.includes(status));
     if (statuses.length === 0) return null;
     const title = strings.recipe.groups[groupName];
     return (
       <View role="region" aria-label={title}>
-        <SectionHeader title={title} count={statuses.length} />
+        <SectionHeader title={title} count={groups[groupName].length} />
         <RowCard>
           {statuses.map((status) => (
             <IngredientRow

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, {
   Extrapolation,
@@ -38,6 +38,8 @@ export function SingleColumnLayout({
   const { isNarrow } = useLayout();
   const topInset = useSafeAreaInsets().top;
 
+  // The steps start below the viewport, so they mount right after the first frame.
+  const areStepsMounted = useDeferredValue(true, false);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const fadeStyle = useAnimatedStyle(() => ({
@@ -65,7 +67,7 @@ export function SingleColumnLayout({
         <View style={styles.body}>
           <View style={styles.overview}>{overview}</View>
           {ingredients}
-          {steps}
+          {areStepsMounted && steps}
         </View>
       </Animated.ScrollView>
     </Screen>
