@@ -18,6 +18,8 @@ const PARTICIPLE_PHRASE =
 const NOTE_WORD =
   /^(?:zest and juice|juice and zest|zest|(?:a )?few|a little|some|hot|soft|organic|raw|yes|no|true|false|fridge|freezer|pantry|counter)$/i;
 const PRICE_OR_DATE = /^(?:[$£€₹] ?[\d.,]+|[\d.,]+ ?[$£€₹]|\d{1,4}[-/.]\d\d?[-/.]\d{1,4})$/;
+const STOCK_NOTE =
+  /[\s,(–—-]{1,3}(?:(?:exp(?:ires?|iry)?|(?:use|sell|best)[ -]by|best[ -]before)\b[^,;]*|(?:half|almost|nearly) (?:full|empty|gone)\)?)$/i;
 const INLINE_NOTE_START =
   /^(?:(?:or )?(?:more |less )?to (?:taste|serve|garnish|finish|decorate|season|drizzle|dust|cover|coat|fry)|for (?:the |\w+ing\b|garnish|decoration)|as (?:needed|required|desired|per taste)|if (?:needed|necessary|required)|plus (?:more|extra|a little)|(?:at )?room temp|such as |cut (?:in|into|up)\b|broken into |of (?:your )?choice)/i;
 // Words that select another product, although the catalog may not list the combination.
@@ -30,6 +32,11 @@ export function stripOptionalMarker(text: string): string {
   return strippedText === text ? text : normalizeLine(strippedText.replace(LEADING_PUNCTUATION, ''));
 }
 
+/** Removes a final expiry date or fill level, which would be read as an amount: "exp 1/12", "half full". */
+export function stripStockNote(text: string): string {
+  return text.replace(STOCK_NOTE, '');
+}
+
 /** Whether `clause`, written after `name`, selects a kind of it: "beef, ground" or "milk (oat)". */
 export function isQualifier(clause: string, name: string): boolean {
   if (QUALIFIER.test(clause)) return true;
@@ -40,7 +47,7 @@ export function isQualifier(clause: string, name: string): boolean {
 
 /** Whether `text` is a remark on the food before it, and not another food. */
 export function isNote(text: string): boolean {
-  const clause = trim(stripOptionalMarker(text), ' .,!?*()-–—').replace(/^and /i, '');
+  const clause = trim(stripStockNote(` ${stripOptionalMarker(text)}`), ' .,!?*()-–—').replace(/^and /i, '');
   if (clause === '' || NOTE_START.test(clause)) return true;
   if (NOTE_WORD.test(clause) || PRICE_OR_DATE.test(clause) || hasOnlyDescriptors(clause)) return true;
   if (findFood(clause)) return false;

@@ -162,6 +162,13 @@ describe('parseLine names', () => {
   ])('keeps the name in %j, where the can does not change the food', expectName);
 
   it.each([
+    ['milk exp 1/12', 'milk', null, null],
+    ['ham 200 g (use by 3 May)', 'ham', 200, 'g'],
+    ['6 eggs, best before 12/1', 'egg', 6, 'pcs'],
+    ['ketchup - half full', 'ketchup', null, null],
+  ])('does not read the expiry date or fill level in %j as an amount', expectItem);
+
+  it.each([
     ['4 cloves', 'clove', 4, 'pcs'],
     ['1 tsp cloves', 'clove', 1, 'tsp'],
     ['200 g gram flour', 'gram flour', 200, 'g'],

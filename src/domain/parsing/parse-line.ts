@@ -8,7 +8,7 @@ import { cleanLine } from './clean-line';
 import { extractAmount } from './extract-amount';
 import { extractName } from './extract-name';
 import { matchAmount, type TypedAmount } from './match-amount';
-import { stripOptionalMarker } from './notes';
+import { stripOptionalMarker, stripStockNote } from './notes';
 import { validateQuantity, type QuantityProblem } from './parse-quantity';
 
 export interface ParsedLine {
@@ -54,7 +54,7 @@ export function parseLine(text: string): Result<ParsedLine, LineProblem> {
   const line = cleanLine(text);
   if (line.length > MAX_ITEM_LENGTH) return createFailure('name-too-long');
   const itemText = stripOptionalMarker(line);
-  const { amount, clauses } = extractAmount(itemText);
+  const { amount, clauses } = extractAmount(stripStockNote(itemText));
   const isCounted = matchAmount(itemText)?.value.conversion === null;
   const isCanned = (amount?.container ?? amount?.conversion)?.id === 'can';
   const typedName = extractName(clauses, isCounted);

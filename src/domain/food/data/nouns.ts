@@ -26,5 +26,5 @@ export const PROPER_NOUNS = `
   Aleppo, Alfredo, American, Anaheim, Angostura, Asian, Atlantic, Belgian, Bengal, Brazil, Brussels, Caesar,
   Cajun, Canadian, Chinese, Cornish, Creole, Danish, Dijon, Dutch, Earl, English, French, Granny, Greek,
   Gruyère, Indian, Irish, Israeli, Italian, Jack, Japanese, Jerusalem, Kalamata, Kashmiri, Korean, Madeira,
-  Marsala, Medjool, Mexican, Meyer, Monterey, Parma, Parmesan, Persian, Provence, Romano, Sichuan, Smith,
-  Spanish, Swiss, Tabasco, Thai, Turkish, Worcestershire, Yorkshire, Yukon`;
+  Marsala, Medjool, Mexican, Meyer, Monterey, MSG, OJ, Parma, Parmesan, Persian, Provence, Romano, Sichuan,
+  Smith, Spanish, Swiss, Tabasco, Thai, Turkish, Worcestershire, Yorkshire, Yukon`;

@@ -22,13 +22,14 @@ export function ExpiringFoodBanner(): ReactElement | null {
   if (items.length === 0) return null;
 
   const title = strings.kitchen.describeUseSoon(items.length);
+  const hint = strings.kitchen.describeUseSoonHint(items.length);
   return (
     <Pressable
-      label={`${title}. ${strings.kitchen.useSoonHint}`}
+      label={`${title}. ${hint}`}
       onPress={() => navigation.navigate('Tabs', { screen: 'Meals', params: { autoSearch: true } })}
       style={styles.target}
     >
-      <GradientBanner title={title} message={strings.kitchen.useSoonHint} style={styles.banner}>
+      <GradientBanner title={title} message={hint} style={styles.banner}>
         {items.slice(0, pictureCount).map((item) => (
           <Picture key={item.id} id={getFoodPicture(item.name)} size={34} />
         ))}

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { toLocalDate } from '@domain/calendar/local-date';
-import { formatFoodName } from '@domain/food/inflect-name';
+import { formatFoodName, formatInlineFoodName } from '@domain/food/inflect-name';
 import { mergeItems, type IncomingItem, type MergePlan } from '@domain/inventory/merge-items';
 import { showDialog } from '@presentation/base/feedback/dialog';
 import { showErrorToast } from '@presentation/base/feedback/toast';
@@ -10,7 +10,7 @@ import { useSession } from './use-session';
 function askWhetherToReplace(name: string): Promise<boolean | null> {
   return showDialog({
     title: strings.item.expiredTitle,
-    message: strings.item.describeExpired(formatFoodName(name)),
+    message: strings.item.describeExpired(formatInlineFoodName(name)),
     choices: [
       { label: strings.item.replaceExpired, value: true },
       { label: strings.item.keepExpired, value: false, variant: 'outline' },
