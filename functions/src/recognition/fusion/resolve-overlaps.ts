@@ -14,7 +14,7 @@ function isOnPackage(candidate: FoodCandidate, packages: readonly FoodCandidate[
   );
 }
 
-function contradicts(stronger: FoodCandidate, weaker: FoodCandidate): boolean {
+function contradictsCandidate(stronger: FoodCandidate, weaker: FoodCandidate): boolean {
   if (stronger.food === weaker.food) return false;
   // A loose box around several foods does not overrule a well-outlined object inside it.
   const isNested = getOverlap(stronger.box, weaker.box) >= 0.8 && stronger.objectness >= weaker.objectness;
@@ -28,7 +28,7 @@ export function resolveOverlaps(
 ): FoodCandidate[] {
   const accepted: FoodCandidate[] = [];
   for (const candidate of sortBy(produce, ({ confidence }) => -confidence)) {
-    const isContradicted = accepted.some((stronger) => contradicts(stronger, candidate));
+    const isContradicted = accepted.some((stronger) => contradictsCandidate(stronger, candidate));
     if (!isContradicted && !isOnPackage(candidate, packages)) accepted.push(candidate);
   }
   return [...packages, ...accepted];
