@@ -2,9 +2,9 @@ import { expect } from '@playwright/test';
 import { buildItem } from '@domain/household/__fixtures__/row-builders';
 import { EMULATOR_PORTS } from '../../dev/emulator-settings';
 import { test } from '../support/browser-test';
+import { getButton } from '../support/locators';
 import { openApp as openAppAs } from '../support/open-app';
 import { createTestUser } from '../support/test-user';
-import { getButton } from './sync-steps';
 
 const ROWS = { inventory: [buildItem('egg', { quantity: 1 })] };
 

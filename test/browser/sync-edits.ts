@@ -4,7 +4,8 @@ import { buildIngredient, buildItem, buildRecipe } from '@domain/household/__fix
 import type { CollectionName } from '@domain/household/collections';
 import { derivePlanEntryId } from '@domain/plan/edit-plan';
 import { SAMPLE_ROWS } from '@infrastructure/sync/__fixtures__/sample-rows';
-import { getButton, setItemQuantity } from './sync-steps';
+import { getButton } from '../support/locators';
+import { setItemQuantity } from './sync-steps';
 
 const FRUITS = ['Apple', 'Banana', 'Lemon'];
 const SLOTS = ['breakfast', 'lunch', 'dinner'] as const;

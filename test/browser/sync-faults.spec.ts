@@ -5,8 +5,9 @@ import { SAMPLE_ROWS } from '@infrastructure/sync/__fixtures__/sample-rows';
 import { adminFirestore } from '../support/admin';
 import { test } from '../support/browser-test';
 import { readRows } from '../support/household-rows';
+import { getButton } from '../support/locators';
 import { openStubbedReview } from '../support/scan-steps';
-import { getButton, readStoredEntries, setItemQuantity, waitUntilSynced } from './sync-steps';
+import { readStoredEntries, setItemQuantity, waitUntilSynced } from './sync-steps';
 
 const ROWS = {
   inventory: ['butter', 'egg'].map((name) => buildItem(name, { id: name, quantity: 1 })),

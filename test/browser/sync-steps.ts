@@ -1,9 +1,6 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { COLLECTION_NAMES } from '@infrastructure/sync/row-version';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from '../support/locators';
 
 /** Returns the localStorage entries whose key contains `keyFragment`. */
 export function readStoredEntries(page: Page, keyFragment: string): Promise<Record<string, string>> {

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import type { Firestore } from 'firebase/firestore';
 import type { Connectivity } from '@domain/device/connectivity';
 import type { HouseholdRepository } from '@domain/household/household-repository';
+import { createId } from '@infrastructure/ids/create-id';
 import { createFirestoreRemote } from './firestore/create-firestore-remote';
 import { openSyncEngine } from './open-sync-engine';
 import { observeExternalWrites } from './storage/observe-external-writes';
@@ -26,6 +26,6 @@ export function openHouseholdRepository({
     observeExternalWrites,
     remote: createFirestoreRemote(firestore, userId),
     getDeviceTime: () => Date.now(),
-    createId: randomUUID,
+    createId,
   });
 }
