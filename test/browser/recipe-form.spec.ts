@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { buildIngredient, buildRecipe } from '@domain/household/__fixtures__/row-builders';
 import { test } from '../support/browser-test';
 import { readRows } from '../support/household-rows';
+import { getButton } from '../support/locators';
 
 const SOUP = buildRecipe('Soup', [buildIngredient('leek', 2, 'pcs')], {
   steps: ['Chop.', 'Simmer.', 'Serve.'],
@@ -9,7 +10,6 @@ const SOUP = buildRecipe('Soup', [buildIngredient('leek', 2, 'pcs')], {
 const EDIT_SOUP = { rows: { recipes: [SOUP] }, path: '/recipes/soup/edit' };
 
 const getField = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('saving without steps shows an error on the steps field', async ({ page, openApp }) => {
   await page.setViewportSize({ width: 320, height: 568 });

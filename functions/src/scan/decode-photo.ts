@@ -1,11 +1,10 @@
 import sharp from 'sharp';
 import { createFailure, createSuccess, type Result } from '@core/result';
+import { PHOTO_LONG_EDGE } from '@domain/scan/photo-source';
 import type { RgbImage } from '../recognition/finder';
 
 const MAX_BYTE_LENGTH = 2 * 1024 * 1024;
 const MAX_EDGE_LENGTH = 4096;
-/** The long edge that the app sends, and that the finders' tile sizes and time budgets assume. */
-const ANALYSIS_EDGE_LENGTH = 1280;
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
 // The operation cache would keep decoded photos in memory after their requests end.
@@ -14,7 +13,8 @@ sharp.cache(false);
 async function decodePixels(jpeg: Buffer): Promise<RgbImage> {
   const { data, info } = await sharp(jpeg)
     .autoOrient()
-    .resize(ANALYSIS_EDGE_LENGTH, ANALYSIS_EDGE_LENGTH, { fit: 'inside', withoutEnlargement: true })
+    // The finders' tile sizes and time budgets assume the size that the app sends.
+    .resize(PHOTO_LONG_EDGE, PHOTO_LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
     .toColorspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true });
