@@ -13,7 +13,7 @@ const FRACTION_TOLERANCE = 0.005;
 const DECIMAL_UNITS = new Set<string | null>(['g', 'kg', 'ml', 'l']);
 
 /** Metric units are written as decimals ("1.5"), all others with a fraction where one fits ("1½"). */
-export function formatQuantity(quantity: number, unit: string | null): string {
+function formatQuantity(quantity: number, unit: string | null): string {
   const whole = Math.floor(quantity);
   const fraction = FRACTIONS.find(({ value }) => Math.abs(quantity - whole - value) < FRACTION_TOLERANCE);
   if (fraction && !DECIMAL_UNITS.has(unit)) {

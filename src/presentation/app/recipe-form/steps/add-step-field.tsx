@@ -30,7 +30,7 @@ export function AddStepField({ form, rowCount, onAdd }: AddStepFieldProps): Reac
   function getErrorMessage(): string | undefined {
     if (!result.ok) return quickAdd.listProblems[result.failure];
     if (exceedsLimit) return recipeForm.describeStepLimit(capacity);
-    if (isRejected) return recipeForm.notAdded;
+    if (isRejected) return quickAdd.notAdded;
     return errors.steps && rowCount === 0 ? recipeForm.stepsRequired : undefined;
   }
 
