@@ -9,7 +9,7 @@ import { Button } from '@presentation/base/widgets/button';
 import { strings } from '@presentation/i18n/strings';
 import { usePendingText } from '../use-pending-text';
 import type { RecipeForm } from '../use-recipe-form';
-import { AUTO_GROW_PROPS } from './auto-grow-props';
+import { AUTO_GROW_PROPS } from '@presentation/base/forms/auto-grow-props';
 
 interface AddStepFieldProps {
   form: RecipeForm;

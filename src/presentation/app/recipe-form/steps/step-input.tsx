@@ -6,7 +6,7 @@ import { TextInput } from '@presentation/base/forms/text-input';
 import { SPACE } from '@presentation/base/theme/tokens';
 import { strings } from '@presentation/i18n/strings';
 import type { RecipeForm } from '../use-recipe-form';
-import { AUTO_GROW_PROPS } from './auto-grow-props';
+import { AUTO_GROW_PROPS } from '@presentation/base/forms/auto-grow-props';
 
 const ERROR_MESSAGES: Readonly<Record<string, string>> = strings.recipeForm.stepErrors;
 
