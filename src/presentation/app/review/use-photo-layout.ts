@@ -7,7 +7,7 @@ import { fitSize, type Size } from './photo/photo-geometry';
 const MAX_PHOTO_HEIGHT_RATIO = 0.34;
 const MIN_PHOTO_HEIGHT = 160;
 // Below this, a pinned photo would leave too little room for the rows.
-const MIN_HEIGHT_FOR_PINNING = 640;
+const MIN_HEIGHT_FOR_PINNING = 700;
 
 /** The photo stays in view beside or above the rows where there is room, and otherwise scrolls with them. */
 export function usePhotoLayout(photo: Size | undefined): {

@@ -15,15 +15,18 @@ const SHELVES = [
 ];
 const BOXED_FOODS = ['cheese', 'tomato', 'carrot'];
 const MAX_PICTURE_SIZE = 72;
+// On a shorter screen, a third shelf would push the sign-in button out of view.
+const MIN_HEIGHT_FOR_ALL_SHELVES = 740;
 
 /** Shelves of food with detection boxes: what the app does, at a glance. */
 export function FridgeIllustration(): ReactElement {
   const { width, height } = useWindowDimensions();
   const pictureSize = Math.min(MAX_PICTURE_SIZE, width / 6, height / 13);
+  const shelves = height < MIN_HEIGHT_FOR_ALL_SHELVES ? SHELVES.slice(0, 2) : SHELVES;
 
   return (
     <LinearGradient colors={BANNER_GRADIENT} aria-hidden style={styles.fridge}>
-      {SHELVES.map((foods) => (
+      {shelves.map((foods) => (
         <View key={foods[0]} style={styles.shelf}>
           <View style={styles.foods}>
             {foods.map((food) => (

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import type { ParsedLine } from '@domain/parsing/parse-line';
 import { parseList } from '@domain/parsing/parse-list';
+import { AUTO_GROW_PROPS } from '@presentation/base/forms/auto-grow-props';
 import { FieldError } from '@presentation/base/forms/field';
 import { TextInput } from '@presentation/base/forms/text-input';
 import { useSingleFlight } from '@presentation/base/hooks/use-single-flight';
@@ -91,7 +92,7 @@ export function QuickAddField({
         isInvalid={isInvalid}
         onSubmitEditing={() => addLines(lines)}
         onKeyPress={Platform.OS === 'web' ? submitOnEnter : undefined}
-        style={styles.input}
+        style={[AUTO_GROW_PROPS.style, styles.input]}
         trailing={
           lines.length > 0 && (
             <View style={styles.submit}>
