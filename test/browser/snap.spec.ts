@@ -6,6 +6,7 @@ import { test } from '../support/browser-test';
 import { SAMPLE_PHOTO_PATH } from '../support/chromium';
 import { readRows } from '../support/household-rows';
 import { pickPhoto, SCAN_URL_PATTERN, stubScanResponse } from '../support/scan-steps';
+import { PHOTOS_DIRECTORY, shouldSkipRealPhotos, SKIP_REASON } from '../support/shared-photos';
 
 test('of three photographed items, the two checked ones enter the inventory', async ({
   page,
@@ -21,6 +22,21 @@ test('of three photographed items, the two checked ones enter the inventory', as
   const readSummaries = async () =>
     (await readRows(user.uid, 'inventory')).map((row) => `${row.normalizedName}: ${row.source}`).sort();
   await expect.poll(readSummaries).toEqual(['butter: photo', 'milk: photo']);
+});
+
+test('foods in a real photo are still in the kitchen after a reload', async ({ page, openApp, user }) => {
+  test.skip(shouldSkipRealPhotos(), SKIP_REASON);
+  const foodPattern = /^(egg|tomato|potato|banana)\b/i;
+  await openApp({ path: '/snap' });
+  await pickPhoto(page, `${PHOTOS_DIRECTORY}/counter-01.jpg`);
+  await page.getByRole('button', { name: /^Add to kitchen/ }).click();
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await page.reload();
+
+  const countStoredFoods = async () =>
+    (await readRows(user.uid, 'inventory')).filter(({ name }) => foodPattern.test(name)).length;
+  await expect.poll(() => page.getByRole('button', { name: foodPattern }).count()).toBeGreaterThanOrEqual(3);
+  await expect.poll(countStoredFoods).toBeGreaterThanOrEqual(3);
 });
 
 test('a large photo is sent as a JPEG with a long edge of 1280', async ({ page, openApp }, testInfo) => {

@@ -130,7 +130,7 @@ test('a corrupt stored row is reported and fetched again', async ({ page, networ
   await network.setEmulatorState('refusing');
   await page.reload();
 
-  await expect(page.getByText('One entry on this device was damaged')).toBeVisible();
+  await expect(page.getByText('An entry in your kitchen was damaged')).toBeVisible();
   await getButton(page, 'Done').click();
   await expect(getButton(page, 'Butter, 1 pc')).toBeVisible();
 

@@ -1,18 +1,13 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 import { scanResponseSchema } from '@domain/scan/photo-scanner';
-import { hasProduceModels } from '../../functions/src/recognition/model-files';
-import { resolveModelsDirectory } from '../../tools/models/models-directory';
+import { PHOTOS_DIRECTORY, shouldSkipRealPhotos, SKIP_REASON } from '../support/shared-photos';
 import { createTestUser } from '../support/test-user';
 import { createBlankJpeg, listKeptNames, SAMPLE_FOODS, SAMPLE_PHOTO, scanJpeg } from './scan-support';
 
-const PHOTOS_DIRECTORY = path.resolve(__dirname, '../../../shared/photos');
-const hasSharedFiles = existsSync(PHOTOS_DIRECTORY) && hasProduceModels(resolveModelsDirectory());
-const shouldSkip = !hasSharedFiles && process.env.RUMMAGE_REQUIRE_SHARED !== '1';
-const describeWithSharedFiles = shouldSkip ? describe.skip : describe;
-if (shouldSkip)
-  console.warn('Skipping the real-photo tests: they need ../shared/photos and the model files.');
+const describeWithSharedFiles = shouldSkipRealPhotos() ? describe.skip : describe;
+if (shouldSkipRealPhotos()) console.warn(SKIP_REASON);
 
 describe('scanPhoto on the sample photo', () => {
   let response;

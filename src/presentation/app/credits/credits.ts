@@ -35,6 +35,12 @@ export const CREDIT_GROUPS: { key: 'design' | 'recognition' | 'software'; credit
         license: 'Apache-2.0',
         repository: 'google-ai-edge/mediapipe',
       },
+      {
+        name: 'SCOWL word lists',
+        author: 'Kevin Atkinson',
+        license: 'SCOWL license',
+        repository: 'en-wl/wordlist',
+      },
       { name: 'ONNX Runtime', author: 'Microsoft', license: 'MIT', repository: 'microsoft/onnxruntime' },
       { name: 'LiteRT', author: 'Google', license: 'Apache-2.0', repository: 'google-ai-edge/LiteRT' },
       { name: 'sharp', author: 'The sharp contributors', license: 'Apache-2.0', repository: 'lovell/sharp' },
