@@ -51,6 +51,7 @@ test('a pasted list adds the valid lines and keeps the invalid one', async ({ pa
 
   await expect(quickAdd).toHaveValue('20000 g flour');
   await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByRole('button', { name: 'Lemon, 2 pcs' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Milk, 1.5 L' })).toBeVisible();
 });
