@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 import { description, version } from './package.json';
 
 // Different ids let both variants be installed on one phone.
@@ -14,10 +15,22 @@ const CAMERA_PERMISSION_TEXT =
 const PHOTOS_PERMISSION_TEXT =
   'Rummage reads the photo you pick to see what is in your kitchen. It is never stored.';
 
+/** AsyncStorage holds 6 MB on Android by default, which a household near the row limits can reach. */
+function withLargerStorage(config: ExpoConfig): ExpoConfig {
+  return withGradleProperties(config, (gradleConfig) => {
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradleConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '50',
+    );
+    return gradleConfig;
+  });
+}
+
 /** `brandDirectory` is relative to the Expo project that uses the config. */
 export function createAppConfig(variant: keyof typeof VARIANTS, brandDirectory: string): ExpoConfig {
   const { name, applicationId, scheme } = VARIANTS[variant];
-  return {
+  return withLargerStorage({
     name,
     slug: 'rummage',
     description,
@@ -85,7 +98,7 @@ export function createAppConfig(variant: keyof typeof VARIANTS, brandDirectory: 
       'expo-localization',
       'expo-web-browser',
     ],
-  };
+  });
 }
 
 export default createAppConfig(
