@@ -3,7 +3,7 @@ import { createFailure, createSuccess, type Result } from '@core/result';
 import type { CollectionName } from '@domain/household/collections';
 import type { CommitFailure } from '@domain/household/household-repository';
 import { parseRow } from '@domain/household/parse-row';
-import type { RowChange } from '@domain/household/row-change';
+import { getChangedRowId, type RowChange } from '@domain/household/row-change';
 import { PROFILE_ID } from '@domain/profile/profile';
 import { LIMITS } from '@domain/validation/limits';
 import type { Replica } from './replica/replica';
@@ -26,8 +26,10 @@ const ROW_LIMITS = new Map<CollectionName, number>([
 const INVALID_DOCUMENT_ID = /\/|^\.\.?$|^__.*__$/;
 
 function getReference(change: RowChange): RowReference {
-  const rowId = change.type === 'put' ? change.row.id : change.id;
-  return { collection: change.collection, id: change.collection === 'profile' ? PROFILE_ID : rowId };
+  return {
+    collection: change.collection,
+    id: change.collection === 'profile' ? PROFILE_ID : getChangedRowId(change),
+  };
 }
 
 function getLiveRow(version: RowVersion | undefined): Row | null {
