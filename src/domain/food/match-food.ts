@@ -27,11 +27,14 @@ export const isStaple = memoizeByName((name): boolean =>
     .some((foods) => foods.length > 0 && foods.every(isStapleFood)),
 );
 
+const listLineageNames = memoizeByName((name): string[] => {
+  const food = findFood(name);
+  return food ? listLineage(food).map((member) => member.name) : [normalizeName(name)];
+});
+
 /** True when `name` is the food `ancestorName` itself or one of its kinds, at any depth. */
 export function isKindOf(name: string, ancestorName: string): boolean {
-  const food = findFood(name);
-  const lineageNames = food ? listLineage(food).map((member) => member.name) : [normalizeName(name)];
-  return lineageNames.includes(normalizeName(ancestorName));
+  return listLineageNames(name).includes(normalizeName(ancestorName));
 }
 
 function suitsDiets(name: string, diets: readonly Diet[]): boolean {

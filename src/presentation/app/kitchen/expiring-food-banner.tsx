@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { getFoodPicture } from '@domain/food/picture';
 import { listUseSoonItems } from '@domain/inventory/freshness';
 import { useLayout } from '@presentation/base/hooks/use-layout';
-import { useHousehold } from '@presentation/base/hooks/use-session';
+import { useFocusedHousehold } from '@presentation/base/hooks/use-focused-household';
 import { useToday } from '@presentation/base/hooks/use-today';
 import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
 import { GradientBanner } from '@presentation/base/widgets/gradient-banner';
@@ -16,7 +16,7 @@ export function ExpiringFoodBanner(): ReactElement | null {
   const navigation = useNavigation();
   const pictureCount = useLayout().isNarrow ? 2 : 3;
   const items = listUseSoonItems(
-    useHousehold((snapshot) => snapshot.inventory),
+    useFocusedHousehold((snapshot) => snapshot.inventory),
     useToday(),
   );
   if (items.length === 0) return null;

@@ -5,7 +5,7 @@ import type { InventoryItem } from '@domain/inventory/inventory-item';
 import { searchInventory } from '@domain/inventory/search-inventory';
 import { SearchField } from '@presentation/base/forms/search-field';
 import { useDeleteItem } from '@presentation/base/hooks/use-delete-item';
-import { useHousehold } from '@presentation/base/hooks/use-session';
+import { useFocusedHousehold } from '@presentation/base/hooks/use-focused-household';
 import { useToday } from '@presentation/base/hooks/use-today';
 import { GroupedList } from '@presentation/base/layout/grouped-list';
 import { Screen, ScreenScrollView } from '@presentation/base/layout/screen';
@@ -35,7 +35,7 @@ function KitchenBanners(): ReactElement {
 export function KitchenScreen(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const inventory = useHousehold((snapshot) => snapshot.inventory);
+  const inventory = useFocusedHousehold((snapshot) => snapshot.inventory);
   const [query, setQuery] = useState('');
 
   const sortedItems = useMemo(() => sortInventory(inventory, today), [inventory, today]);

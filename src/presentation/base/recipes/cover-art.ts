@@ -60,7 +60,7 @@ interface CoverArt {
   foodPictures: PictureId[];
 }
 
-export function composeCoverArt(recipe: Recipe): CoverArt {
+function buildCoverArt(recipe: Recipe): CoverArt {
   const family = getDishFamily(recipe);
   const pictures = uniq(listMainFoods(recipe).map((food) => food.picture));
   const mainFoodPicture = FAMILIES_PICTURED_BY_FOOD.includes(family) ? pictures[0] : undefined;
@@ -70,4 +70,12 @@ export function composeCoverArt(recipe: Recipe): CoverArt {
     dishPicture,
     foodPictures: pictures.filter((picture) => picture !== dishPicture),
   };
+}
+
+const coverArtCache = new WeakMap<Recipe, CoverArt>();
+
+export function composeCoverArt(recipe: Recipe): CoverArt {
+  const coverArt = coverArtCache.get(recipe) ?? buildCoverArt(recipe);
+  coverArtCache.set(recipe, coverArt);
+  return coverArt;
 }

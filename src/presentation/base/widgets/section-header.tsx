@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { SIZE, SPACE } from '@presentation/base/theme/tokens';
@@ -11,7 +11,11 @@ interface SectionHeaderProps {
   action?: ReactNode;
 }
 
-export function SectionHeader({ title, count, action }: SectionHeaderProps): ReactElement {
+export const SectionHeader = memo(function SectionHeader({
+  title,
+  count,
+  action,
+}: SectionHeaderProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.header}>
@@ -27,7 +31,7 @@ export function SectionHeader({ title, count, action }: SectionHeaderProps): Rea
       {action}
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   header: {

@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '@presentation/base/theme/colors';
 import { createStylesHook } from '@presentation/base/theme/theme';
@@ -12,7 +12,7 @@ interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align = 'left',
@@ -21,7 +21,7 @@ export function Text({
 }: TextProps): ReactElement {
   const colorStyles = useColorStyles();
   return <NativeText {...props} style={[TYPOGRAPHY[variant], styles[align], colorStyles[color], style]} />;
-}
+});
 
 const useColorStyles = createStylesHook(({ colors }) => mapValues(colors, (color) => ({ color })));
 
