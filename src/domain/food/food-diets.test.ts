@@ -15,6 +15,8 @@ describe('listCompatibleDiets', () => {
 
   it.each([
     ['parmesan', 'vegetarian'],
+    ['can of chili', 'vegetarian'],
+    ['leftover chili', 'vegetarian'],
     ['marshmallows', 'vegetarian'],
     ['chicken or vegetable stock', 'vegetarian'],
     ['honey-roasted peanuts', 'vegan'],

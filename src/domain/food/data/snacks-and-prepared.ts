@@ -448,7 +448,10 @@ export const SNACK_AND_PREPARED_GROUPS: readonly FoodGroup[] = [
         shelfLifeDays: 2,
         contains: ['egg', 'dairy', 'meat'],
       },
-      'chili con carne': { picture: 'stew' },
+      'chili con carne': {
+        aliases: 'canned chili, can of chili, leftover chili, homemade chili, beef chili',
+        picture: 'stew',
+      },
       stew: { aliases: 'casserole', picture: 'stew' },
       "shepherd's pie": { aliases: 'cottage pie', picture: 'pie' },
       risotto: { picture: 'rice', shelfLifeDays: 2 },
