@@ -37,15 +37,13 @@ function answerRequest(request: MealRequest): unknown {
 }
 
 export async function answerCases(cases: unknown[]): Promise<unknown[]> {
-  return casesSchema
-    .parse(cases)
-    .map(({ time, today, excludedIds, ...household }) =>
-      answerRequest({
-        ...household,
-        time: time ?? null,
-        today: today ?? toLocalDate(new Date()),
-        excludedIds: excludedIds ?? [],
-        ownRecipes: [],
-      }),
-    );
+  return casesSchema.parse(cases).map(({ time, today, excludedIds, ...household }) =>
+    answerRequest({
+      ...household,
+      time: time ?? null,
+      today: today ?? toLocalDate(new Date()),
+      excludedIds: excludedIds ?? [],
+      ownRecipes: [],
+    }),
+  );
 }
