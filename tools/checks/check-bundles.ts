@@ -10,6 +10,8 @@ import { type Bundle, findDevelopmentCode } from './find-development-code';
 
 const OUTPUT_DIRECTORY = 'dist';
 const PLATFORMS = ['ios', 'android', 'web'];
+/** Guards against growth. docs/performance.md explains why it is above the target of 900 KB. */
+const MAX_WEB_GZIPPED_BYTE_COUNT = 1_300_000;
 
 const sourceMapSchema = z.object({
   sources: z.array(z.string()),
@@ -53,6 +55,9 @@ runCommand(async () => {
 
   const webByteCount = sumBy(listChunkPaths('web'), (chunkPath) => gzipSync(readFileSync(chunkPath)).length);
   console.log(`Web JavaScript: ${Math.round(webByteCount / 1000)} KB gzipped.`);
+  if (webByteCount > MAX_WEB_GZIPPED_BYTE_COUNT) {
+    throw new Error(`The web JavaScript exceeds ${MAX_WEB_GZIPPED_BYTE_COUNT / 1000} KB gzipped.`);
+  }
 
   const violations = PLATFORMS.flatMap((platform) =>
     findDevelopmentCode(readBundle(platform)).map((message) => `The ${platform} bundle ${message}.`),

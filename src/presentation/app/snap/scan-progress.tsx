@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Bar } from 'react-native-progress';
+import Bar from 'react-native-progress/Bar';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '@presentation/base/theme/theme';
 import { SPACE } from '@presentation/base/theme/tokens';
