@@ -40,6 +40,10 @@ describe('normalizeName', () => {
     expect(normalizeName(name)).toBe(expected);
   });
 
+  it('reduces a compound whose derived name has a descriptor', () => {
+    expect(normalizeName('roast turkey sausage')).toBe('turkey sausage');
+  });
+
   it.each(["'", 's', '-', '...'])('is not empty for %j', (name) => {
     expect(normalizeName(name)).not.toBe('');
   });

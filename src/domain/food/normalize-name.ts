@@ -9,5 +9,8 @@ function normalizeUnknownName(name: string): string {
 
 /** Returns the key on which rows merge: the canonical name, or else the folded name in the singular. */
 export function normalizeName(name: string): string {
-  return findFood(name)?.name ?? normalizeUnknownName(name);
+  const food = findFood(name);
+  if (!food) return normalizeUnknownName(name);
+  // A compound's name can itself reduce: "roast turkey sausage" gives "deli turkey sausage".
+  return findFood(food.name)?.name ?? food.name;
 }
