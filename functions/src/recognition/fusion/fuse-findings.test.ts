@@ -6,7 +6,8 @@ import { recognitionSchema } from '@domain/scan/photo-scanner';
 import { createLabel, createLine, createObject, createPixelBox } from './__fixtures__/finding-builders';
 import { APPEARANCE_RULES } from './data/appearance-rules';
 import { BRANDS_BY_FOOD } from './data/brands';
-import { FOOD_FAMILIES } from './data/label-words';
+import { DISTINCT_VARIETIES, FOOD_FAMILIES } from './data/label-words';
+import { PACKAGE_WORDING_BY_FOOD } from './data/package-wording';
 import { TRANSLATIONS_BY_FOOD } from './data/translations';
 import { fuseFindings } from './fuse-findings';
 
@@ -159,8 +160,10 @@ describe('fuseFindings', () => {
   it('has tables that name only catalog foods', () => {
     const names = [
       ...Object.keys(BRANDS_BY_FOOD),
+      ...Object.keys(PACKAGE_WORDING_BY_FOOD),
       ...Object.keys(TRANSLATIONS_BY_FOOD),
       ...FOOD_FAMILIES,
+      ...DISTINCT_VARIETIES,
       ...APPEARANCE_RULES.flatMap(({ food, lookalikes }) => [food, ...splitList(lookalikes)]),
     ];
     expect(names.filter((name) => !isCatalogName(name))).toEqual([]);

@@ -5,7 +5,7 @@ import { listLineage } from '@domain/food/food-index';
 import type { Box } from '@domain/scan/detection';
 import { getBoundingBox, getContainment, getOverlap } from '../box-geometry';
 import type { ObjectFinding } from '../finder';
-import { FOOD_FAMILIES, NON_FOOD_WORDS } from './data/label-words';
+import { DISTINCT_VARIETIES, FOOD_FAMILIES, NON_FOOD_WORDS } from './data/label-words';
 import { findMentions, type Mention } from './find-mentions';
 import type { FoodCandidate } from './food-candidate';
 import type { LabelLine } from './label-lines';
@@ -78,7 +78,7 @@ function listPackageLines(
 /** Whether the variety is legible changes from photo to photo, and two scans of one carton should merge. */
 function generalizeVariety(food: Food): Food {
   const family = listLineage(food).find((ancestor) => FOOD_FAMILIES.has(ancestor.name));
-  if (family === undefined || food.name.includes('-free')) return food;
+  if (family === undefined || DISTINCT_VARIETIES.has(food.name) || food.name.includes('-free')) return food;
   // The family must not suit a diet that the variety breaks.
   return family.diets.every((diet) => food.diets.includes(diet)) ? family : food;
 }

@@ -1,4 +1,5 @@
 import once from 'lodash/once';
+import without from 'lodash/without';
 import { listFoods } from '@domain/food/catalog';
 import type { Food } from '@domain/food/food';
 import { lookUpTerm } from '@domain/food/food-index';
@@ -7,6 +8,7 @@ import { splitList } from '@domain/food/split-list';
 import { tokenizeName } from '@domain/food/tokenize-name';
 import { BRANDS_BY_FOOD } from './data/brands';
 import { NON_PRODUCT_TERMS } from './data/label-words';
+import { PACKAGE_WORDING_BY_FOOD } from './data/package-wording';
 import { TRANSLATIONS_BY_FOOD } from './data/translations';
 import { requireFood } from './require-food';
 
@@ -46,13 +48,20 @@ function listTableTerms(table: Record<string, string>, source: LabelTerm['source
   );
 }
 
+/** OCR often omits an ampersand, and reads "HALF & HALF" as "HALFHALF". */
+function removeConjunction({ words, food, source }: LabelTerm): LabelTerm {
+  return createTerm(without(words, 'and'), food, source);
+}
+
 export const getLabelTermsByKey = once((): ReadonlyMap<string, LabelTerm> => {
   // A later term replaces an earlier one with the same key.
   const terms = [
     ...listTableTerms(TRANSLATIONS_BY_FOOD, 'alias'),
     ...listFoods().flatMap(listCatalogTerms),
     ...listTableTerms(BRANDS_BY_FOOD, 'brand'),
+    ...listTableTerms(PACKAGE_WORDING_BY_FOOD, 'brand'),
   ];
   const productTerms = terms.filter((term) => !NON_PRODUCT_TERMS.has(singularizeWord(term.key)));
-  return new Map(productTerms.map((term) => [term.key, term]));
+  const shortenedTerms = productTerms.filter(({ words }) => words.includes('and')).map(removeConjunction);
+  return new Map([...shortenedTerms, ...productTerms].map((term) => [term.key, term]));
 });

@@ -10,6 +10,8 @@ import { isKnownWord } from './label-vocabulary';
 /** A term tolerates one wrong, missing or extra letter for each this many letters. */
 const LETTERS_PER_EDIT = 5;
 const MIN_CORRECTABLE_LENGTH = 5;
+/** Brands are so numerous that illegible text is often within one edit of a shorter one. */
+const MIN_CORRECTABLE_BRAND_LENGTH = 7;
 const MAX_EDIT_COUNT = 2;
 
 export interface TermMatch {
@@ -17,7 +19,13 @@ export interface TermMatch {
   editCount: number;
 }
 
-const getTermsByLength = once(() => groupBy([...getLabelTermsByKey().values()], (term) => term.key.length));
+function isCorrectableTerm({ key, source }: LabelTerm): boolean {
+  return source !== 'brand' || key.length >= MIN_CORRECTABLE_BRAND_LENGTH;
+}
+
+const getTermsByLength = once(() =>
+  groupBy([...getLabelTermsByKey().values()].filter(isCorrectableTerm), (term) => term.key.length),
+);
 
 function findClosestTerm(key: string): TermMatch | null {
   const lengths = range(

@@ -75,6 +75,12 @@ function selectHead(mentions: readonly Mention[]): Mention | undefined {
   return sortBy(title, ({ line }) => line.geometry.centerY, 'wordIndex').at(-1);
 }
 
+/** True for the two foods in "Rice & Pasta", which do not form one name. */
+function areJoinedByConjunction(first: Mention, second: Mention): boolean {
+  const [startIndex, endIndex] = sortBy([first.wordIndex, second.wordIndex]);
+  return first.line === second.line && first.line.words.slice(startIndex, endIndex).includes('and');
+}
+
 /** Joins words printed apart, such as "Almond" and "Milk", or prefers a kind, such as cheddar to cheese. */
 function refineFood(head: Mention, modifier: Mention): Food | null {
   const { food } = head.term;
@@ -82,6 +88,7 @@ function refineFood(head: Mention, modifier: Mention): Food | null {
     return null;
   if (isKindOf(modifier.term.food.name, food.name)) return modifier.term.food;
   if (getProcessingRank(modifier) > getProcessingRank(head)) return null;
+  if (areJoinedByConjunction(head, modifier)) return null;
   // A drink brand implies only the last word of its food: Tropicana with "Grapefruit" is grapefruit juice.
   const isDrinkBrand = head.term.source === 'brand' && / (juice|milk)$/.test(food.name);
   const headWords = tokenizeName(food.name).slice(isDrinkBrand ? -1 : 0);

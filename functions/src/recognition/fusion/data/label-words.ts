@@ -48,4 +48,7 @@ export const PACKAGING_WORDS = createWordSet(`
 /** Foods whose varieties are interchangeable in cooking. A variety is reported under the family's name. */
 export const FOOD_FAMILIES = createWordSet(`
   milk, bread, mustard, jam, olive, pickle, salsa, tuna, ham, bacon, tofu, spinach, carrot, apple, potato,
-  mushroom, salt, oat, tea, coffee, beer, ice cream, cookie, cracker, pizza, soup`);
+  mushroom, salt, oat, tea, coffee, beer, ice cream, cookie, cracker, pizza, soup, cereal`);
+
+/** Varieties that recipes call for by name, which keep that name although they belong to a family. */
+export const DISTINCT_VARIETIES = createWordSet('granola, muesli');
