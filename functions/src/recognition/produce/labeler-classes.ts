@@ -1,6 +1,4 @@
-/** Indexes into the labeler's 631 outputs, for the classes that fusion reads. The checksum pins the order. */
-export const LABELER_CLASS_INDEXES = {
-  // Categories
+const CATEGORY_CLASS_INDEXES = {
   bottle: 321,
   box: 157,
   container: 12,
@@ -12,7 +10,9 @@ export const LABELER_CLASS_INDEXES = {
   packagedGoods: 5,
   tinCan: 199,
   vegetable: 536,
-  // Foods
+} as const;
+
+const FOOD_CLASS_INDEXES = {
   apple: 26,
   artichoke: 312,
   asparagus: 501,
@@ -62,7 +62,12 @@ export const LABELER_CLASS_INDEXES = {
   zucchini: 168,
 } as const;
 
+/** Indexes into the labeler's 631 outputs, for the classes that fusion reads. The checksum pins the order. */
+export const LABELER_CLASS_INDEXES = { ...CATEGORY_CLASS_INDEXES, ...FOOD_CLASS_INDEXES };
+
 export type LabelerClass = keyof typeof LABELER_CLASS_INDEXES;
+
+export const FOOD_CLASSES = Object.keys(FOOD_CLASS_INDEXES) as LabelerClass[];
 
 /** Independent sigmoid scores from 0 to 1. */
 export type ClassScores = Record<LabelerClass, number>;

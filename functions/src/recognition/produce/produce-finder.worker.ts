@@ -13,9 +13,9 @@ import { createOnnxSession } from '../onnx-session';
 import { balanceColors, measureColor, stretchContrast } from './color';
 import type { ClassScores } from './labeler-classes';
 import { LABELER_INPUT_SIZE, loadLabeler } from './load-labeler';
+import { needsSecondView } from './needs-second-view';
 import { type Proposal, proposeObjects } from './propose-objects';
 
-const MIN_SECOND_VIEW_SCORE = 0.25;
 const SECOND_VIEW_MARGIN = 0.06;
 /** The crops of a batch are prepared on the thread pool while this thread runs the labeler. */
 const BATCH_SIZE = 8;
@@ -37,7 +37,7 @@ async function createSecondView(image: RgbImage, box: Box): Promise<RgbImage> {
 async function classifyBox(image: RgbImage, box: Box): Promise<ClassScores> {
   const { labeler } = await getModels();
   const firstScores = await labeler(await cropImage(image, box, LABELER_INPUT_SIZE));
-  if (firstScores.food + firstScores.drink < MIN_SECOND_VIEW_SCORE) return firstScores;
+  if (!needsSecondView(firstScores)) return firstScores;
   const secondScores = await labeler(await createSecondView(image, box));
   return mapValues(firstScores, (_, labelerClass) => meanBy([firstScores, secondScores], labelerClass));
 }

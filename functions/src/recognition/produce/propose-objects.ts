@@ -13,8 +13,8 @@ const TILE_OVERLAP = 0.3;
 const MIN_OBJECTNESS = 0.15;
 const MIN_TILE_PIXELS = 64;
 const MIN_OBJECT_PIXELS = 12;
-const DUPLICATE_IOU = 0.7;
-const MAX_PROPOSAL_COUNT = 56;
+const DUPLICATE_IOU = 0.5;
+const MAX_PROPOSAL_COUNT = 64;
 
 export type Proposal = Pick<ObjectFinding, 'box' | 'objectness'>;
 
