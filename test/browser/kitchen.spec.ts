@@ -81,13 +81,13 @@ test('a swipe deletes a row and Undo restores it', async ({ page, openApp }) => 
 
 test('an offline edit reaches the database, and Snap is disabled meanwhile', async ({
   page,
-  context,
   openApp,
   user,
+  network,
 }) => {
   await openApp({ rows: TWO_EGGS });
   await page.getByRole('button', { name: 'Egg, 2 pcs' }).click();
-  await context.setOffline(true);
+  await network.setOffline(true);
   await page.getByRole('textbox', { name: 'Quantity' }).fill('9');
   await page.getByRole('button', { name: 'Save' }).click();
 
@@ -95,7 +95,7 @@ test('an offline edit reaches the database, and Snap is disabled meanwhile', asy
   await expect(page.getByText('Needs a connection')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Snap' })).toBeDisabled();
 
-  await context.setOffline(false);
+  await network.setOffline(false);
   await expect.poll(() => readRows(user.uid, 'inventory')).toMatchObject([{ quantity: 9 }]);
 });
 

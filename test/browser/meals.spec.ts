@@ -116,10 +116,10 @@ test('can favorite an opened suggestion after a restart without the server', asy
   await expect(page.getByRole('button', { name: `${firstCard?.title}. You have` })).toBeVisible();
 });
 
-test('disables "Find meals" while offline', async ({ page, context, openApp }) => {
+test('disables "Find meals" while offline', async ({ page, openApp, network }) => {
   await openApp(launchOptions);
   await expect(page.getByRole('button', { name: 'Find meals' })).toBeEnabled();
-  await context.setOffline(true);
+  await network.setOffline(true);
 
   await expect(page.getByText('Needs a connection')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Find meals' })).toBeDisabled();

@@ -79,10 +79,10 @@ test('updates a listed amount after the servings change', async ({ page, openApp
   await expect.poll(() => readRows(user.uid, 'shopping')).toMatchObject([{ name: 'milk', quantity: 300 }]);
 });
 
-test('"I have this" adds the ingredient to the kitchen while offline', async ({ page, context, openApp }) => {
+test('"I have this" adds the ingredient to the kitchen while offline', async ({ page, openApp, network }) => {
   await openApp({ rows, path });
   await expect(page.getByText('You have 1 of 3')).toBeVisible();
-  await context.setOffline(true);
+  await network.setOffline(true);
   await page.getByRole('button', { name: 'I have this: Milk' }).click();
 
   await expect(page.getByText('You have 2 of 3')).toBeVisible();

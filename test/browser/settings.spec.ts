@@ -46,8 +46,8 @@ test('signing out leaves nothing of the user on the device', async ({ page, user
   expect(await readStorageAfterSignOut(page)).not.toMatch(new RegExp(`${user.uid}|kohlrabi`));
 });
 
-test('signing out with an unsent edit asks first', async ({ page, context }) => {
-  await context.setOffline(true);
+test('signing out with an unsent edit asks first', async ({ page, network }) => {
+  await network.setOffline(true);
   await addVeganDiet(page);
   await page.getByRole('button', { name: /^Sign out/ }).click();
   await page.getByRole('button', { name: 'Stay signed in' }).click();

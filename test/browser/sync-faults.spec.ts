@@ -89,7 +89,7 @@ for (const { writeCount, isApplied } of [
 }
 
 test('a cold start offline opens a kitchen that can be edited', async ({ page, network }) => {
-  // context.setOffline would also block loading the page.
+  // setOffline would also block loading the page.
   await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
   await network.setEmulatorState('refusing');
   await page.reload();
@@ -99,13 +99,13 @@ test('a cold start offline opens a kitchen that can be edited', async ({ page, n
   await expect(page.getByText('Needs a connection')).toBeVisible();
 });
 
-test('a refused write is reported and does not block the next one', async ({ page, context, user }) => {
-  await context.setOffline(true);
+test('a refused write is reported and does not block the next one', async ({ page, user, network }) => {
+  await network.setOffline(true);
   // The rules cannot order an edit against a stored row that lacks updatedAt.
   await adminFirestore.doc(`users/${user.uid}/inventory/butter`).update({ updatedAt: FieldValue.delete() });
   await setItemQuantity(page, 'Butter', 9);
   await setItemQuantity(page, 'Egg', 9);
-  await context.setOffline(false);
+  await network.setOffline(false);
 
   await expect(page.getByText("The server didn't accept a change to “butter”")).toBeVisible();
   await expect.poll(() => readRows(user.uid, 'inventory')).toMatchObject([{ quantity: 1 }, { quantity: 9 }]);
@@ -153,18 +153,18 @@ test('an error in one screen offers a way back', async ({ page }) => {
   await expect(getButton(page, 'Egg, 1 pc')).toBeVisible();
 });
 
-test('two tabs keep the offline edits of both', async ({ page, context, user }) => {
+test('two tabs keep the offline edits of both', async ({ page, context, user, network }) => {
   const secondTab = await context.newPage();
   await secondTab.goto('/kitchen');
   await getButton(secondTab, 'Egg, 1 pc').waitFor();
-  await context.setOffline(true);
+  await network.setOffline(true);
   await setItemQuantity(page, 'Butter', 5);
   await setItemQuantity(secondTab, 'Egg', 9);
   await expect(getButton(secondTab, 'Butter, 5 pcs')).toBeVisible();
   await expect(getButton(page, 'Egg, 9 pcs')).toBeVisible();
 
   await secondTab.close();
-  await context.setOffline(false);
+  await network.setOffline(false);
 
   await expect.poll(() => readRows(user.uid, 'inventory')).toMatchObject([{ quantity: 5 }, { quantity: 9 }]);
 });

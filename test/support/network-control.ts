@@ -9,6 +9,8 @@ type EmulatorState = 'reachable' | 'refusing' | 'unresponsive';
 export interface NetworkControl {
   /** Affects new requests to the emulators only, so the page stays online and can be reloaded. */
   setEmulatorState(state: EmulatorState): Promise<void>;
+  /** Blocks every request and tells the open pages, which then cannot be reloaded. */
+  setOffline(isOffline: boolean): Promise<void>;
 }
 
 function isExternalUrl(url: URL): boolean {
@@ -28,8 +30,23 @@ export async function installNetworkControl(context: BrowserContext): Promise<Ne
     () => {},
   );
 
+  // On a computer without a network, Chromium always reports offline and fires no connectivity event.
+  await context.addInitScript(() =>
+    Object.defineProperty(navigator, 'onLine', { value: true, configurable: true }),
+  );
+
   const pendingRoutes: Route[] = [];
   return {
+    async setOffline(isOffline) {
+      await context.setOffline(isOffline);
+      for (const page of context.pages()) {
+        await page.evaluate(
+          (type) => window.dispatchEvent(new Event(type)),
+          isOffline ? 'offline' : 'online',
+        );
+      }
+    },
+
     async setEmulatorState(state) {
       await Promise.all(pendingRoutes.splice(0).map((route) => route.abort()));
       await context.unroute(isEmulatorUrl);

@@ -8,7 +8,7 @@ test.beforeEach(async ({ page, openApp }) => {
   await page.getByText('things to use soon').waitFor();
 });
 
-test('Kitchen and the item form are accessible', async ({ page, context, inspectScreen }) => {
+test('Kitchen and the item form are accessible', async ({ page, inspectScreen, network }) => {
   await inspectScreen('kitchen');
 
   await pressButton(page, /^Spinach/);
@@ -26,7 +26,7 @@ test('Kitchen and the item form are accessible', async ({ page, context, inspect
   await inspectScreen('kitchen-no-match');
 
   await pressButton(page, 'Clear search');
-  await context.setOffline(true);
+  await network.setOffline(true);
   await page.getByText('Needs a connection').waitFor();
   await inspectScreen('kitchen-offline');
 });

@@ -4,7 +4,7 @@ import { test } from '../../support/screen-test';
 
 test.beforeEach(({ openApp }) => openApp({ rows: createDemoKitchen() }));
 
-test('Meals is accessible', async ({ page, context, inspectScreen }) => {
+test('Meals is accessible', async ({ page, inspectScreen, network }) => {
   await page.getByRole('tab', { name: 'Meals' }).click();
   await page.getByRole('radio', { name: 'Dinner' }).click();
   await inspectScreen('meals-start');
@@ -22,7 +22,7 @@ test('Meals is accessible', async ({ page, context, inspectScreen }) => {
   await page.getByRole('heading', { name: 'Made for your kitchen' }).waitFor();
   await inspectScreen('meals');
 
-  await context.setOffline(true);
+  await network.setOffline(true);
   await page.getByText('Your last results').waitFor();
   await inspectScreen('meals-offline');
 });
