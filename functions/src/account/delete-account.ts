@@ -19,7 +19,9 @@ export const deleteAccount = onCall({ timeoutSeconds: 300 }, async (request) => 
   // The marker comes first, so that no device can write a row during or after the deletion.
   await markUserDeleted(userId);
   const firestore = getFirestore();
-  await firestore.recursiveDelete(firestore.collection('users').doc(userId));
+  // The default writer allows 500 deletes a second. recursiveDelete itself bounds the pending deletes.
+  const bulkWriter = firestore.bulkWriter({ throttling: false });
+  await firestore.recursiveDelete(firestore.collection('users').doc(userId), bulkWriter);
   await deleteAuthUser(userId);
   return {};
 });
