@@ -6,6 +6,17 @@ import which from 'which';
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Each new window otherwise loads the address bar's pages, which costs over a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // Playwright relies on these being disabled, and a second --disable-features replaces its list.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
 export const SAMPLE_PHOTO_PATH = path.join(PROJECT_ROOT, 'dev/assets/sample-photo.jpg');
 
 export function findChromium(): string {
@@ -29,6 +40,7 @@ export function createLaunchOptions(outputDirectory: string): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-video-capture=${createCameraStreamFile(outputDirectory)}`,
       // Covers the browser's own background requests, which request interception does not see.

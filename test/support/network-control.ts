@@ -21,6 +21,12 @@ function isEmulatorUrl(url: URL): boolean {
   return Object.values(EMULATOR_PORTS).includes(Number(url.port));
 }
 
+/** Runs in the page. */
+function setBrowserOnline(isOnline: boolean): void {
+  Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
+  window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
+}
+
 /** Aborts every request that would leave loopback, and disconnects Metro's hot reloading. */
 export async function installNetworkControl(context: BrowserContext): Promise<NetworkControl> {
   await context.route(isExternalUrl, (route) => route.abort());
@@ -31,20 +37,13 @@ export async function installNetworkControl(context: BrowserContext): Promise<Ne
   );
 
   // On a computer without a network, Chromium always reports offline and fires no connectivity event.
-  await context.addInitScript(() =>
-    Object.defineProperty(navigator, 'onLine', { value: true, configurable: true }),
-  );
+  await context.addInitScript(setBrowserOnline, true);
 
   const pendingRoutes: Route[] = [];
   return {
     async setOffline(isOffline) {
       await context.setOffline(isOffline);
-      for (const page of context.pages()) {
-        await page.evaluate(
-          (type) => window.dispatchEvent(new Event(type)),
-          isOffline ? 'offline' : 'online',
-        );
-      }
+      for (const page of context.pages()) await page.evaluate(setBrowserOnline, !isOffline);
     },
 
     async setEmulatorState(state) {
