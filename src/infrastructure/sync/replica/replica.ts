@@ -136,7 +136,7 @@ export class Replica {
 
   /** Merges a row that another browser tab has stored. If this tab's version is later, it is stored again. */
   adoptServerRow(serverRow: ServerRow): void {
-    if (this.getServerRow(serverRow)?.syncedAt !== serverRow.syncedAt) this.mergeServerRows([serverRow]);
+    if (this.getServerRow(serverRow)?.updatedAt !== serverRow.updatedAt) this.mergeServerRows([serverRow]);
   }
 
   /** Removes the queued write that `serverRow` confirms or supersedes. The server's row wins a tie. */

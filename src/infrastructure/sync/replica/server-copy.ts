@@ -23,10 +23,13 @@ export class ServerCopy {
     return this.rows.size;
   }
 
-  /** Keeps whichever version the server stored last, and returns it. */
+  /**
+   * Keeps whichever version the server committed last, and returns it. The rules make `updatedAt` follow
+   * the commit order, which `syncedAt`, a request time, does not. On a tie, the later read wins.
+   */
   mergeRow(incoming: ServerRow): ServerRow {
     const known = this.getRow(incoming);
-    if (known && known.syncedAt > incoming.syncedAt) return known;
+    if (known && known.updatedAt > incoming.updatedAt) return known;
     const merged = dropUnusedContent(incoming);
     this.rows.set(getRowKey(merged), merged);
     return merged;
