@@ -13,7 +13,7 @@ import type { RemoteStore } from '@infrastructure/sync/sync-ports';
 import { EMULATOR_APP_OPTIONS, EMULATOR_PORTS, LOOPBACK_HOST } from '../../dev/emulator-settings';
 import { startStreamWatchdog } from './stream-watchdog';
 
-const SYNC_TIMEOUT_MS = 30_000;
+export const SYNC_TIMEOUT_MS = 30_000;
 
 // The SDK logs every denied write, and these tests cause many.
 setLogLevel('silent');

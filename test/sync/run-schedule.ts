@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+import intersectionBy from 'lodash/intersectionBy';
 import isEqual from 'lodash/isEqual';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import type { HouseholdSnapshot } from '@domain/household/household-repository';
@@ -9,9 +12,11 @@ import { SAMPLE_ROWS } from '@infrastructure/sync/__fixtures__/sample-rows';
 import { COLLECTION_NAMES, getRowKey, type Row, type RowVersion } from '@infrastructure/sync/row-version';
 import { adminFirestore } from '../support/admin';
 import { readRows } from '../support/household-rows';
-import { waitForSnapshot, waitUntilSynced } from './emulator-app';
+import { SYNC_TIMEOUT_MS, waitUntilSynced } from './emulator-app';
 import { generateSchedule } from './schedule';
 import { SimulatedDevice } from './simulated-device';
+
+const POLL_INTERVAL_MS = 200;
 
 type Devices = readonly SimulatedDevice[];
 
@@ -39,6 +44,23 @@ function matchesServer(snapshot: HouseholdSnapshot, serverVersions: RowVersion[]
       .map((version) => version.row);
     return isEqual(sortBy<Row>(snapshot[collection], 'id'), sortBy(expectedRows, 'id'));
   });
+}
+
+/** Reads the server on each attempt, because a request that a device has abandoned can still commit. */
+async function waitUntilConverged(devices: Devices, userId: string): Promise<RowVersion[]> {
+  const deadline = Date.now() + SYNC_TIMEOUT_MS;
+  for (;;) {
+    const serverVersions = await readServerVersions(userId);
+    const staleSnapshot = devices
+      .map(({ app }) => app.getSnapshot())
+      .find((snapshot) => !matchesServer(snapshot, serverVersions));
+    if (!staleSnapshot) return serverVersions;
+    assert(
+      Date.now() < deadline,
+      `A device shows ${JSON.stringify(staleSnapshot)}, but the server holds ${JSON.stringify(serverVersions)}.`,
+    );
+    await sleep(POLL_INTERVAL_MS);
+  }
 }
 
 /** Deletes are writes too, so this also shows that no older edit has restored a deleted row. */
@@ -70,7 +92,12 @@ function assertNoEditReappeared(device: SimulatedDevice, devices: Devices): void
     for (const edit of writes.filter((write) => !write.deleted)) {
       const isShown = shownRows.map((row) => isEqual(row, edit.row));
       const appearanceCount = isShown.filter((value, index) => value && !isShown[index - 1]).length;
-      const isTied = writes.some((write) => write.updatedAt === edit.updatedAt && !isEqual(write, edit));
+      // Correcting a skewed clock journals the same edit again, with another updatedAt.
+      const [ownWrites, otherWrites] = partition(
+        writes,
+        (write) => !write.deleted && isEqual(write.row, edit.row),
+      );
+      const isTied = intersectionBy(ownWrites, otherWrites, 'updatedAt').length > 0;
       assert(appearanceCount <= 1 || isTied, `${JSON.stringify(edit)} appeared ${appearanceCount} times.`);
     }
   }
@@ -102,10 +129,9 @@ export async function runSchedule(seed: number): Promise<void> {
     for (const device of devices) device.setOnline(true);
     await Promise.all(devices.map((device) => waitUntilSynced(device.app)));
 
-    const serverVersions = await readServerVersions(userId);
+    const serverVersions = await waitUntilConverged(devices, userId);
     assertLastWriteWon(devices, serverVersions);
     for (const device of devices) {
-      await waitForSnapshot(device.app, (snapshot) => matchesServer(snapshot, serverVersions));
       assertNoEditReappeared(device, devices);
       assertMergesAppliedOnce(device);
       assert.equal(device.problems.length, 0, `The device reported ${JSON.stringify(device.problems)}.`);
