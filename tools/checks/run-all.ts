@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
+import pLimit from 'p-limit';
 import { findChromium } from '../../test/support/chromium';
 import { assertEmulatorsCanStart, runWithEmulators } from '../dev-server/emulators';
 import { runCommand } from '../run-command';
@@ -13,12 +14,14 @@ import {
   type TestCounts,
 } from './test-counts';
 
-const REPORT_PATH = path.resolve('.cache/test-report.json');
+const REPORT_DIRECTORY = path.resolve('.cache/test-reports');
+// Several steps are single-threaded, and would leave a core idle.
+const CONCURRENT_STEP_COUNT = 2;
 
 interface Step {
   scriptName: string;
-  /** Makes a test runner write a JSON report to REPORT_PATH. A step without one counts as a single test. */
-  report?: { args: string[]; countResults(report: unknown): TestCounts };
+  /** Makes a test runner write a JSON report. A step without one counts as a single test. */
+  report?: { buildArgs(reportPath: string): string[]; countResults(report: unknown): TestCounts };
 }
 
 interface StepResult extends TestCounts {
@@ -26,10 +29,17 @@ interface StepResult extends TestCounts {
   seconds: number;
 }
 
-const JEST_REPORT = { args: ['--json', `--outputFile=${REPORT_PATH}`], countResults: countJestResults };
-const PLAYWRIGHT_REPORT = { args: ['--reporter=list,json'], countResults: countPlaywrightResults };
+const JEST_REPORT = {
+  buildArgs: (reportPath: string): string[] => ['--json', `--outputFile=${reportPath}`],
+  countResults: countJestResults,
+};
+const PLAYWRIGHT_REPORT = {
+  buildArgs: (): string[] => ['--reporter=list,json'],
+  countResults: countPlaywrightResults,
+};
 
 const STANDALONE_STEPS: Step[] = [
+  { scriptName: 'check:bundles' },
   { scriptName: 'lint' },
   { scriptName: 'check:format' },
   { scriptName: 'typecheck' },
@@ -37,7 +47,6 @@ const STANDALONE_STEPS: Step[] = [
   { scriptName: 'check:unused' },
   { scriptName: 'test:unit', report: JEST_REPORT },
   { scriptName: 'test:phone', report: JEST_REPORT },
-  { scriptName: 'check:bundles' },
 ];
 
 const EMULATOR_STEPS: Step[] = [
@@ -45,19 +54,20 @@ const EMULATOR_STEPS: Step[] = [
   { scriptName: 'test:browser', report: PLAYWRIGHT_REPORT },
 ];
 
-function countStepResults({ report }: Step, exitCode: number | null): TestCounts {
+function countStepResults({ report }: Step, exitCode: number | null, reportPath: string): TestCounts {
   const exitCounts = { passed: Number(exitCode === 0), failed: Number(exitCode !== 0), skipped: 0 };
-  if (!report || !existsSync(REPORT_PATH)) return exitCounts;
-  const counts = report.countResults(JSON.parse(readFileSync(REPORT_PATH, 'utf8')));
+  if (!report || !existsSync(reportPath)) return exitCounts;
+  const counts = report.countResults(JSON.parse(readFileSync(reportPath, 'utf8')));
   // A runner can fail without a failed test, such as when its web server does not start.
   return { ...counts, failed: Math.max(counts.failed, exitCounts.failed) };
 }
 
 async function runStep(step: Step): Promise<StepResult> {
   const startTime = Date.now();
-  rmSync(REPORT_PATH, { force: true });
-  const child = spawn('npm', ['run', step.scriptName, '--', ...(step.report?.args ?? [])], {
-    env: { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT_PATH },
+  const reportPath = path.join(REPORT_DIRECTORY, `${step.scriptName.replace(':', '-')}.json`);
+  rmSync(reportPath, { force: true });
+  const child = spawn('npm', ['run', step.scriptName, '--', ...(step.report?.buildArgs(reportPath) ?? [])], {
+    env: { ...process.env, PLAYWRIGHT_JSON_OUTPUT_FILE: reportPath },
     stdio: 'inherit',
   });
   await once(child, 'exit');
@@ -78,10 +88,10 @@ runCommand(async () => {
   // Report a missing prerequisite now, rather than after minutes of other steps.
   findChromium();
   await assertEmulatorsCanStart();
-  mkdirSync(path.dirname(REPORT_PATH), { recursive: true });
+  mkdirSync(REPORT_DIRECTORY, { recursive: true });
 
-  const results: StepResult[] = [];
-  for (const step of STANDALONE_STEPS) results.push(await runStep(step));
+  const limitConcurrency = pLimit(CONCURRENT_STEP_COUNT);
+  const results = await Promise.all(STANDALONE_STEPS.map((step) => limitConcurrency(() => runStep(step))));
 
   await runWithEmulators({ isQuiet: true }, async (shutdownRequest) => {
     for (const step of EMULATOR_STEPS) {
