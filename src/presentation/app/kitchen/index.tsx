@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { InventoryItem } from '@domain/inventory/inventory-item';
 import { searchInventory } from '@domain/inventory/search-inventory';
@@ -36,7 +36,9 @@ export function KitchenScreen(): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
   const inventory = useFocusedHousehold((snapshot) => snapshot.inventory);
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
+  // The typed character is painted first, and the list follows.
+  const query = useDeferredValue(searchText);
 
   const sortedItems = useMemo(() => sortInventory(inventory, today), [inventory, today]);
   const groups = useMemo(() => groupByLocation(searchInventory(sortedItems, query)), [sortedItems, query]);
@@ -57,7 +59,7 @@ export function KitchenScreen(): ReactElement {
       }
     >
       <View style={styles.search}>
-        <SearchField label={strings.kitchen.search} value={query} onChange={setQuery} />
+        <SearchField label={strings.kitchen.search} value={searchText} onChange={setSearchText} />
       </View>
       {groups.some((group) => group.rows.length > 0) ? (
         <GroupedList
