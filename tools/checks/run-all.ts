@@ -72,7 +72,7 @@ async function runStep(step: Step): Promise<StepResult> {
   });
   await once(child, 'exit');
   const seconds = Math.round((Date.now() - startTime) / 1000);
-  return { scriptName: step.scriptName, seconds, ...countStepResults(step, child.exitCode) };
+  return { scriptName: step.scriptName, seconds, ...countStepResults(step, child.exitCode, reportPath) };
 }
 
 function reportResults(results: StepResult[]): void {
