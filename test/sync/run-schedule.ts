@@ -80,15 +80,13 @@ function assertLastWriteWon(devices: Devices, serverVersions: RowVersion[]): voi
 }
 
 /** Only a write that ties with another on `updatedAt` may be shown again after it was replaced. */
-function assertNoEditReappeared(device: SimulatedDevice, devices: Devices): void {
+function assertNoEditReappeared(snapshots: HouseholdSnapshot[], devices: Devices): void {
   for (const collection of COLLECTION_NAMES) {
     const { id } = SAMPLE_ROWS[collection];
     const writes = devices
       .flatMap(({ journaledWrites }) => journaledWrites)
       .filter((write) => write.id === id);
-    const shownRows = device.shownSnapshots.map((snapshot) =>
-      snapshot[collection].find((row) => row.id === id),
-    );
+    const shownRows = snapshots.map((snapshot) => snapshot[collection].find((row) => row.id === id));
     for (const edit of writes.filter((write) => !write.deleted)) {
       const isShown = shownRows.map((row) => isEqual(row, edit.row));
       const appearanceCount = isShown.filter((value, index) => value && !isShown[index - 1]).length;
@@ -132,7 +130,7 @@ export async function runSchedule(seed: number): Promise<void> {
     const serverVersions = await waitUntilConverged(devices, userId);
     assertLastWriteWon(devices, serverVersions);
     for (const device of devices) {
-      assertNoEditReappeared(device, devices);
+      for (const snapshots of device.snapshotsByLaunch) assertNoEditReappeared(snapshots, devices);
       assertMergesAppliedOnce(device);
       assert.equal(device.problems.length, 0, `The device reported ${JSON.stringify(device.problems)}.`);
     }

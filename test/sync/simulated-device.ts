@@ -31,7 +31,8 @@ function buildIncomingItem(name: string): IncomingItem {
 export class SimulatedDevice {
   /** Every write that appeared in the journal, in order. A rewritten record repeats its writes. */
   readonly journaledWrites: RowWrite[] = [];
-  readonly shownSnapshots: HouseholdSnapshot[] = [];
+  /** One list per launch. A kill can precede the storing of a received row, which is then fetched again. */
+  readonly snapshotsByLaunch: HouseholdSnapshot[][] = [];
   mergeCount = 0;
   private readonly storage = new MemoryStorage();
   private readonly launchedApps: EmulatorApp[] = [];
@@ -62,8 +63,9 @@ export class SimulatedDevice {
     const { userId, storage, isOnline } = this;
     const getDeviceTime = (): number => Date.now() + this.skewMs;
     this.launchedApps.push(await launchEmulatorApp({ userId, storage, isOnline, getDeviceTime }));
-    this.shownSnapshots.push(this.app.getSnapshot());
-    this.app.observeSnapshot((snapshot) => this.shownSnapshots.push(snapshot));
+    const snapshots = [this.app.getSnapshot()];
+    this.snapshotsByLaunch.push(snapshots);
+    this.app.observeSnapshot((snapshot) => snapshots.push(snapshot));
   }
 
   setOnline(isOnline: boolean): void {
