@@ -1,7 +1,7 @@
 const path = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('../tools/metro/create-metro-config');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
 
 module.exports = config;

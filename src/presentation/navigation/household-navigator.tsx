@@ -13,21 +13,22 @@ import { HOUSEHOLD_PATHS } from './linking';
 import { RootStack, Stack } from './root-stack';
 import { TabNavigator } from './tab-navigator';
 
+/** With Metro's inline requires, `getComponent` evaluates a screen's modules when it first opens. */
 export function HouseholdNavigator(): ReactElement {
   return (
     <RootStack paths={HOUSEHOLD_PATHS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="AddItem" component={AddItemScreen} />
-      <Stack.Screen name="EditItem" component={EditItemScreen} />
-      <Stack.Screen name="Snap" component={SnapScreen} />
-      <Stack.Screen name="Review" component={ReviewScreen} />
-      <Stack.Screen name="Recipe" component={RecipeScreen} />
-      <Stack.Screen name="NewRecipe" component={NewRecipeScreen} />
-      <Stack.Screen name="EditRecipe" component={EditRecipeScreen} />
-      <Stack.Screen name="Cook" component={CookScreen} />
-      <Stack.Screen name="Settings" component={SettingsScreen} />
-      <Stack.Screen name="Profile" component={ProfileScreen} />
-      <Stack.Screen name="Credits" component={CreditsScreen} />
+      <Stack.Screen name="AddItem" getComponent={() => AddItemScreen} />
+      <Stack.Screen name="EditItem" getComponent={() => EditItemScreen} />
+      <Stack.Screen name="Snap" getComponent={() => SnapScreen} />
+      <Stack.Screen name="Review" getComponent={() => ReviewScreen} />
+      <Stack.Screen name="Recipe" getComponent={() => RecipeScreen} />
+      <Stack.Screen name="NewRecipe" getComponent={() => NewRecipeScreen} />
+      <Stack.Screen name="EditRecipe" getComponent={() => EditRecipeScreen} />
+      <Stack.Screen name="Cook" getComponent={() => CookScreen} />
+      <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+      <Stack.Screen name="Profile" getComponent={() => ProfileScreen} />
+      <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
     </RootStack>
   );
 }

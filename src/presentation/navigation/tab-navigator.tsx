@@ -24,10 +24,10 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
     >
       <Tab.Screen name="Kitchen" component={KitchenScreen} />
-      <Tab.Screen name="Meals" component={MealsScreen} />
-      <Tab.Screen name="Plan" component={PlanScreen} />
-      <Tab.Screen name="Shopping" component={ShoppingScreen} />
-      <Tab.Screen name="Saved" component={SavedScreen} />
+      <Tab.Screen name="Meals" getComponent={() => MealsScreen} />
+      <Tab.Screen name="Plan" getComponent={() => PlanScreen} />
+      <Tab.Screen name="Shopping" getComponent={() => ShoppingScreen} />
+      <Tab.Screen name="Saved" getComponent={() => SavedScreen} />
     </Tab.Navigator>
   );
 }

@@ -1,0 +1,1 @@
+module.exports = require('./tools/metro/create-metro-config').createMetroConfig(__dirname);
