@@ -168,3 +168,20 @@ test('two tabs keep the offline edits of both', async ({ page, context, user, ne
 
   await expect.poll(() => readRows(user.uid, 'inventory')).toMatchObject([{ quantity: 5 }, { quantity: 9 }]);
 });
+
+test('an edit is sent after the Firestore script has failed to download', async ({ page, user }) => {
+  const scriptPattern = /open-firestore-remote/;
+  await page.route(scriptPattern, (route) => route.abort());
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => scriptPattern.test(request.url())),
+    page.reload(),
+  ]);
+  await setItemQuantity(page, 'Egg', 7);
+
+  await page.unroute(scriptPattern);
+  await waitUntilSynced(page);
+
+  expect(await readRows(user.uid, 'inventory')).toContainEqual(
+    expect.objectContaining({ id: 'egg', quantity: 7 }),
+  );
+});

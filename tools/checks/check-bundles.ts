@@ -10,8 +10,8 @@ import { type Bundle, findDevelopmentCode } from './find-development-code';
 
 const OUTPUT_DIRECTORY = 'dist';
 const PLATFORMS = ['ios', 'android', 'web'];
-/** Guards against growth. docs/performance.md explains why it is above the target of 900 KB. */
-const MAX_WEB_GZIPPED_BYTE_COUNT = 1_300_000;
+/** Gzipped sizes: of the scripts that the first screen needs, and of all scripts. */
+const WEB_SIZE_LIMITS_KB = { initial: 900, total: 1_100 };
 
 const sourceMapSchema = z.object({
   sources: z.array(z.string()),
@@ -50,14 +50,27 @@ function readBundle(platform: string): Bundle {
   };
 }
 
+function measureGzippedKilobytes(chunkPaths: string[]): number {
+  return Math.ceil(sumBy(chunkPaths, (chunkPath) => gzipSync(readFileSync(chunkPath)).length) / 1000);
+}
+
+function checkWebSize(): void {
+  const html = readFileSync(path.join(OUTPUT_DIRECTORY, 'index.html'), 'utf8');
+  const chunkPaths = listChunkPaths('web');
+  const initialKb = measureGzippedKilobytes(
+    chunkPaths.filter((chunkPath) => html.includes(path.basename(chunkPath))),
+  );
+  const totalKb = measureGzippedKilobytes(chunkPaths);
+  console.log(`Web JavaScript, gzipped: ${initialKb} KB initial, ${totalKb} KB total.`);
+  const { initial, total } = WEB_SIZE_LIMITS_KB;
+  if (initialKb > initial || totalKb > total) {
+    throw new Error(`The web JavaScript exceeds a limit: ${initial} KB initial, ${total} KB total.`);
+  }
+}
+
 runCommand(async () => {
   exportBundles();
-
-  const webByteCount = sumBy(listChunkPaths('web'), (chunkPath) => gzipSync(readFileSync(chunkPath)).length);
-  console.log(`Web JavaScript: ${Math.round(webByteCount / 1000)} KB gzipped.`);
-  if (webByteCount > MAX_WEB_GZIPPED_BYTE_COUNT) {
-    throw new Error(`The web JavaScript exceeds ${MAX_WEB_GZIPPED_BYTE_COUNT / 1000} KB gzipped.`);
-  }
+  checkWebSize();
 
   const violations = PLATFORMS.flatMap((platform) =>
     findDevelopmentCode(readBundle(platform)).map((message) => `The ${platform} bundle ${message}.`),

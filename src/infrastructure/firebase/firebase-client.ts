@@ -1,6 +1,6 @@
-import { initializeApp } from 'firebase/app';
+import { type FirebaseApp, initializeApp } from 'firebase/app';
 import { type Auth, initializeAuth } from 'firebase/auth';
-import { type Firestore, getFirestore } from 'firebase/firestore';
+import type { FirestoreSettings } from 'firebase/firestore';
 import { type Functions, getFunctions } from 'firebase/functions';
 import type { FirebaseSettings } from '@infrastructure/settings/settings';
 import { authPersistence } from './auth-persistence';
@@ -8,17 +8,23 @@ import { authPersistence } from './auth-persistence';
 const FUNCTIONS_REGION = 'us-central1';
 
 export interface FirebaseClient {
+  app: FirebaseApp;
   auth: Auth;
-  firestore: Firestore;
+  /** Firestore itself is loaded on demand, by openHouseholdRepository. */
+  firestoreSettings: FirestoreSettings;
   functions: Functions;
 }
 
-export function createFirebaseClient(settings: FirebaseSettings): FirebaseClient {
+export function createFirebaseClient(
+  settings: FirebaseSettings,
+  firestoreSettings: FirestoreSettings = {},
+): FirebaseClient {
   const app = initializeApp(settings);
   return {
+    app,
     // Unlike getAuth, initializeAuth adds no popup resolver, which loads a Google iframe in a browser.
     auth: initializeAuth(app, { persistence: authPersistence }),
-    firestore: getFirestore(app),
+    firestoreSettings,
     functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }

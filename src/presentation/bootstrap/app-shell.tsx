@@ -1,6 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
@@ -12,6 +11,7 @@ import { DialogOutlet } from '@presentation/base/feedback/dialog-outlet';
 import { ToastOutlet } from '@presentation/base/feedback/toast-outlet';
 import { ThemeContext, THEMES } from '@presentation/base/theme/theme';
 import { FONT_SOURCES } from '@presentation/base/theme/typography';
+import { completeLaunch } from './launch';
 
 interface AppShellProps {
   /** Null follows the system. */
@@ -30,7 +30,7 @@ export function AppShell({ preferredScheme, isReady, children }: AppShellProps):
 
   useEffect(() => void setBackgroundColorAsync(theme.colors.page), [theme]);
   useEffect(() => {
-    if (isReady && areFontsSettled) SplashScreen.hide();
+    if (isReady && areFontsSettled) completeLaunch();
   }, [isReady, areFontsSettled]);
 
   return (

@@ -14,6 +14,7 @@ import { createPhotoScanner } from '@infrastructure/firebase/photo-scanner';
 import { createId } from '@infrastructure/ids/create-id';
 import { openHouseholdRepository } from '@infrastructure/sync/open-household-repository';
 import { strings } from '@presentation/i18n/strings';
+import { launchCompletion } from './launch';
 
 /** What an entry point chooses. */
 export interface EntryDependencies {
@@ -36,7 +37,6 @@ export function createAdapters({ firebase, idTokenProvider, camera }: EntryDepen
     saveJsonFile,
     createId,
     getTimeZone: () => getCalendars()[0].timeZone,
-    openRepository: (userId) =>
-      openHouseholdRepository({ firestore: firebase.firestore, userId, connectivity }),
+    openRepository: (userId) => openHouseholdRepository({ firebase, userId, connectivity, launchCompletion }),
   };
 }
