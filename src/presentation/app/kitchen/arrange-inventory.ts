@@ -3,7 +3,7 @@ import { addDaysToDate, type LocalDate } from '@domain/calendar/local-date';
 import { USE_SOON_DAYS } from '@domain/inventory/freshness';
 import type { InventoryItem } from '@domain/inventory/inventory-item';
 import { LOCATIONS, type StorageLocation } from '@domain/inventory/location';
-import type { RowGroup } from '@presentation/base/layout/grouped-list';
+import type { RowGroup } from '@presentation/base/layout/flatten-groups';
 
 /** Puts food that is expired or about to expire first, by date, and the rest in alphabetical order. */
 export function sortInventory(items: readonly InventoryItem[], today: LocalDate): InventoryItem[] {

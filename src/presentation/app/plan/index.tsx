@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFocusedHousehold } from '@presentation/base/hooks/use-focused-household';
 import { useOfflineSubtitle } from '@presentation/base/hooks/use-offline-subtitle';
@@ -27,6 +27,8 @@ export function PlanScreen(): ReactElement {
   );
 
   const entries = useMemo(() => plan.filter(({ date }) => week.dates.includes(date)), [plan, week]);
+  // The footer totals the ingredients of every meal, which must not delay the grid.
+  const footerWeek = useDeferredValue(week, null);
   const subtitle = useOfflineSubtitle(
     isLoading ? strings.common.loading : strings.plan.describeWeek(entries.length, week.offset),
   );
@@ -56,14 +58,15 @@ export function PlanScreen(): ReactElement {
       )}
       {!isLoading && (
         <View style={styles.footer}>
-          <PlanFooter
-            key={week.label}
-            week={week}
-            today={today}
-            hasEntries={entries.length > 0}
-            mode={interaction.mode}
-            onExitMode={interaction.resetMode}
-          />
+          {footerWeek && (
+            <PlanFooter
+              key={footerWeek.label}
+              week={footerWeek}
+              today={today}
+              mode={interaction.mode}
+              onExitMode={interaction.resetMode}
+            />
+          )}
         </View>
       )}
       {interaction.slotRequest && (

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import type { LocalDate } from '@domain/calendar/local-date';
+import { useFocusedHousehold } from '@presentation/base/hooks/use-focused-household';
 import { Banner } from '@presentation/base/widgets/banner';
 import { Button } from '@presentation/base/widgets/button';
 import { strings } from '@presentation/i18n/strings';
@@ -12,13 +13,18 @@ import type { Week } from './use-week';
 interface PlanFooterProps {
   week: Week;
   today: LocalDate;
-  hasEntries: boolean;
   mode: GridMode;
   onExitMode: () => void;
 }
 
 /** Holds the selection of missing items for `week`, so it must be remounted when the week changes. */
-export function PlanFooter({ week, today, hasEntries, mode, onExitMode }: PlanFooterProps): ReactElement {
+export const PlanFooter = memo(function PlanFooter({
+  week,
+  today,
+  mode,
+  onExitMode,
+}: PlanFooterProps): ReactElement {
+  const hasEntries = useFocusedHousehold(({ plan }) => plan.some(({ date }) => week.dates.includes(date)));
   const selection = useNeedSelection(week.dates, today);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasSelection = selection.selectedFoodCount > 0;
@@ -51,4 +57,4 @@ export function PlanFooter({ week, today, hasEntries, mode, onExitMode }: PlanFo
       )}
     </>
   );
-}
+});

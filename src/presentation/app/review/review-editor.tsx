@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ScanSession } from '@domain/scan/scan-session';
+import type { ReviewRow, ScanSession } from '@domain/scan/scan-session';
 import { listKeptRows } from '@domain/scan/submit-session';
 import { Screen } from '@presentation/base/layout/screen';
 import { StackHeader } from '@presentation/base/layout/stack-header';
@@ -36,14 +36,18 @@ export function ReviewEditor({
   const actions = useReviewActions({ selectRow, revealRow, openSheet: setSheet });
   const keptCount = listKeptRows(session).length;
 
-  const annotations: PhotoAnnotations = {
-    rows: session.rows,
-    selectedRowId,
-    onSelectRow(row) {
+  const selectRowInPhoto = useCallback(
+    (row: ReviewRow) => {
       setIsPhotoEnlarged(false);
       selectRow(row);
       revealRow(row.id);
     },
+    [selectRow, revealRow],
+  );
+  const annotations: PhotoAnnotations = {
+    rows: session.rows,
+    selectedRowId,
+    onSelectRow: selectRowInPhoto,
     onSelectPoint(region) {
       setIsPhotoEnlarged(false);
       setSheet({ type: 'point', region });

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import type { Aisle } from '@domain/food/food';
 import { Chip } from '@presentation/base/widgets/chip';
 import { SectionHeader } from '@presentation/base/widgets/section-header';
 import { strings } from '@presentation/i18n/strings';
+import type { GroupKey } from './use-shopping-groups';
 
 interface GroupHeaderProps {
-  groupKey: Aisle | 'checked';
+  groupKey: GroupKey;
   onClearChecked: () => void;
 }
 

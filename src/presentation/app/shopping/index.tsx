@@ -17,7 +17,7 @@ import { ItemSheet } from './item-sheet/item-sheet';
 import { ShoppingEmptyState } from './shopping-empty-state';
 import { ShoppingRow } from './shopping-row';
 import { useShoppingActions } from './use-shopping-actions';
-import { useShoppingGroups } from './use-shopping-groups';
+import { useShoppingGroups, type GroupKey } from './use-shopping-groups';
 
 function CompletionBanner(): ReactElement {
   return (
@@ -55,6 +55,23 @@ export function ShoppingScreen(): ReactElement {
     },
     [deferRegrouping, actions],
   );
+  const renderGroupHeader = useCallback(
+    ({ key }: { key: GroupKey }) => <GroupHeader groupKey={key} onClearChecked={actions.clearChecked} />,
+    [actions],
+  );
+  const renderRow = useCallback(
+    (item: ShoppingItem, groupKey: GroupKey) => (
+      <ShoppingRow
+        item={item}
+        isInCheckedGroup={groupKey === 'checked'}
+        onToggle={toggleItem}
+        onEdit={setEditedItem}
+        onDelete={actions.deleteItem}
+        onMoveToKitchen={actions.moveItemToKitchen}
+      />
+    ),
+    [toggleItem, actions],
+  );
 
   return (
     <Screen
@@ -71,19 +88,8 @@ export function ShoppingScreen(): ReactElement {
         <GroupedList
           groups={groups}
           header={checkedGroupIds.size === items.length ? <CompletionBanner /> : null}
-          renderGroupHeader={({ key }) => (
-            <GroupHeader groupKey={key} onClearChecked={actions.clearChecked} />
-          )}
-          renderRow={(item) => (
-            <ShoppingRow
-              item={item}
-              isInCheckedGroup={checkedGroupIds.has(item.id)}
-              onToggle={toggleItem}
-              onEdit={setEditedItem}
-              onDelete={actions.deleteItem}
-              onMoveToKitchen={actions.moveItemToKitchen}
-            />
-          )}
+          renderGroupHeader={renderGroupHeader}
+          renderRow={renderRow}
         />
       ) : (
         <ScreenScrollView>

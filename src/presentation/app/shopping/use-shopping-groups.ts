@@ -2,12 +2,14 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { Aisle } from '@domain/food/food';
 import { groupByAisle } from '@domain/shopping/group-by-aisle';
 import type { ShoppingItem } from '@domain/shopping/shopping-item';
-import type { RowGroup } from '@presentation/base/layout/grouped-list';
+import type { RowGroup } from '@presentation/base/layout/flatten-groups';
 
 const REGROUP_DELAY_MS = 1_500;
 
+export type GroupKey = Aisle | 'checked';
+
 interface ShoppingGroups {
-  groups: RowGroup<Aisle | 'checked', ShoppingItem>[];
+  groups: RowGroup<GroupKey, ShoppingItem>[];
   /** The ids of the rows that are displayed in the "checked" group. */
   checkedGroupIds: ReadonlySet<string>;
   /** Must be called before `item` is toggled. */

@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -31,7 +31,7 @@ interface QuickAddFieldProps {
 }
 
 /** Reads "2 lemons" or a pasted list, shows what it understood, and suggests names. */
-export function QuickAddField({
+export const QuickAddField = memo(function QuickAddField({
   label,
   placeholder = label,
   onAdd,
@@ -117,7 +117,7 @@ export function QuickAddField({
       {isPreviewVisible && <ParsedEntries entries={entries} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { gap: 6 },

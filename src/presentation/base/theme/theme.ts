@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorScheme } from '@application/app-services';
@@ -45,3 +46,8 @@ export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
     return getStyles(useTheme());
   };
 }
+
+/** Returns a `backgroundColor` style for each color name. */
+export const useFillStyles = createStylesHook(({ colors }) =>
+  mapValues(colors, (backgroundColor) => ({ backgroundColor })),
+);

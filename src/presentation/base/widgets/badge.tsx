@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { TONE_COLORS, type Tone } from '@presentation/base/theme/colors';
-import { useTheme } from '@presentation/base/theme/theme';
+import { useFillStyles } from '@presentation/base/theme/theme';
 import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
 import { Text } from './text';
 
 export function Badge({ label, tone = 'primary' }: { label: string; tone?: Tone }): ReactElement {
   const { text, fill } = TONE_COLORS[tone];
-  const backgroundColor = useTheme().colors[fill];
+  const fillStyles = useFillStyles();
   return (
-    <Text variant="badge" color={text} style={[styles.badge, { backgroundColor }]}>
+    <Text variant="badge" color={text} style={[styles.badge, fillStyles[fill]]}>
       {label}
     </Text>
   );
@@ -17,10 +17,15 @@ export function Badge({ label, tone = 'primary' }: { label: string; tone?: Tone 
 
 /** The amount at the end of a row. Renders nothing for an empty `label`. */
 export function AmountPill({ label }: { label: string }): ReactElement | null {
-  const backgroundColor = useTheme().colors.primaryFill;
+  const fillStyles = useFillStyles();
   if (label === '') return null;
   return (
-    <Text variant="captionStrong" color="primary" align="center" style={[styles.amount, { backgroundColor }]}>
+    <Text
+      variant="captionStrong"
+      color="primary"
+      align="center"
+      style={[styles.amount, fillStyles.primaryFill]}
+    >
       {label}
     </Text>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '@presentation/base/theme/colors';
-import { useTheme } from '@presentation/base/theme/theme';
+import { createStylesHook, useFillStyles, useTheme } from '@presentation/base/theme/theme';
 import { RADIUS, SIZE, SPACE } from '@presentation/base/theme/tokens';
 import { Icon, type IconName } from './icon';
 import { Pressable } from './pressable';
@@ -9,9 +9,9 @@ import { Text } from './text';
 
 export type ButtonVariant = 'primary' | 'outline' | 'tonal' | 'danger' | 'plain';
 
-const VARIANT_COLORS: Record<ButtonVariant, { text: ColorName; fill?: ColorName; border?: ColorName }> = {
+const VARIANT_COLORS: Record<ButtonVariant, { text: ColorName; fill?: ColorName }> = {
   primary: { text: 'onPrimary', fill: 'primary' },
-  outline: { text: 'primary', fill: 'surface', border: 'primary' },
+  outline: { text: 'primary', fill: 'surface' },
   tonal: { text: 'primary', fill: 'primaryFill' },
   danger: { text: 'danger', fill: 'dangerFill' },
   plain: { text: 'primary' },
@@ -40,7 +40,9 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { text, fill, border } = VARIANT_COLORS[variant];
+  const styles = useStyles();
+  const fillStyles = useFillStyles();
+  const { text, fill } = VARIANT_COLORS[variant];
 
   return (
     <Pressable
@@ -48,12 +50,7 @@ export function Button({
       onPress={onPress}
       disabled={disabled || isBusy}
       aria-busy={isBusy}
-      style={[
-        styles.button,
-        fill && { backgroundColor: colors[fill] },
-        border && { borderWidth: 1, borderColor: colors[border] },
-        style,
-      ]}
+      style={[styles.button, fill && fillStyles[fill], variant === 'outline' && styles.outline, style]}
     >
       {isBusy && <ActivityIndicator color={colors[text]} aria-hidden />}
       {!isBusy && icon && <Icon name={icon} color={text} />}
@@ -61,7 +58,7 @@ export function Button({
         {label}
       </Text>
       {count !== undefined && (
-        <View style={[styles.count, { backgroundColor: colors[text] }]}>
+        <View style={[styles.count, fillStyles[text]]}>
           <Text variant="captionStrong" color={fill ?? 'page'}>
             {count}
           </Text>
@@ -71,7 +68,7 @@ export function Button({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   button: {
     minHeight: SIZE.control,
     flexDirection: 'row',
@@ -82,6 +79,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
     borderRadius: RADIUS.lg,
   },
+  outline: { borderWidth: 1, borderColor: colors.primary },
   label: { flexShrink: 1 },
   count: { paddingHorizontal: SPACE.sm, paddingVertical: 1, borderRadius: RADIUS.pill },
-});
+}));

@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactElement, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
@@ -14,6 +14,10 @@ export function Card({ children, style }: CardProps): ReactElement {
   return <View style={[styles.card, styles.padded, style]}>{children}</View>;
 }
 
+const Divider = memo(function Divider(): ReactElement {
+  return <View style={useStyles().divided} />;
+});
+
 /** A raised surface whose children are rows, with a line between each two. */
 export function RowCard({ children, style }: CardProps): ReactElement {
   const styles = useStyles();
@@ -23,7 +27,7 @@ export function RowCard({ children, style }: CardProps): ReactElement {
         .filter(isValidElement)
         .map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <View style={styles.divided} />}
+            {index > 0 && <Divider />}
             {row}
           </Fragment>
         ))}

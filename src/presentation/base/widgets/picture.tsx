@@ -1,21 +1,14 @@
-import { Image } from 'expo-image';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getFoodPicture, type PictureId } from '@domain/food/picture';
 import { PICTURE_SOURCES } from '@presentation/base/pictures/picture-sources';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { RADIUS } from '@presentation/base/theme/tokens';
+import { BundledImage } from './bundled-image';
 
 /** Decorative: the text beside it names the food. */
 export const Picture = memo(function Picture({ id, size }: { id: PictureId; size: number }): ReactElement {
-  return (
-    <Image
-      source={PICTURE_SOURCES[id]}
-      style={{ width: size, height: size }}
-      accessibilityLabel=""
-      aria-hidden
-    />
-  );
+  return <BundledImage source={PICTURE_SOURCES[id]} size={size} />;
 });
 
 /** A food's picture on a tinted tile, as used at the start of a row. */

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { PlanContent } from '@domain/plan/resolve-plan-entry';
-import { useLayout } from '@presentation/base/hooks/use-layout';
 import { composeCoverArt } from '@presentation/base/recipes/cover-art';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
@@ -17,25 +16,28 @@ interface SlotCellProps {
   content: PlanContent | null;
   /** The slot's name, for a layout without column headings. */
   caption: string | null;
+  titleLineCount: number;
   hasMenu: boolean;
   isSelected: boolean;
   isDropTarget: boolean;
   onPress: () => void;
   onLongPress: () => void;
+  style: StyleProp<ViewStyle>;
 }
 
 export function SlotCell({
   positionLabel,
   content,
   caption,
+  titleLineCount,
   hasMenu,
   isSelected,
   isDropTarget,
   onPress,
   onLongPress,
+  style,
 }: SlotCellProps): ReactElement {
   const styles = useStyles();
-  const { isNarrow } = useLayout();
   const captionText = caption !== null && (
     <Text variant="caption" color="muted">
       {caption}
@@ -49,7 +51,7 @@ export function SlotCell({
         onPress={onPress}
         // A long press empties the cell while it is held. Without a handler, its release would be a press.
         onLongPress={onLongPress}
-        style={[styles.cell, styles.empty, isDropTarget && styles.dropTarget]}
+        style={[styles.cell, styles.empty, isDropTarget && styles.dropTarget, style]}
       >
         {captionText}
         <Icon name="add" color={isDropTarget ? 'primary' : 'muted'} />
@@ -63,7 +65,7 @@ export function SlotCell({
       label={strings.plan.describeSlot(positionLabel, title)}
       onPress={onPress}
       onLongPress={onLongPress}
-      style={[styles.cell, styles.filled, isSelected && styles.selected]}
+      style={[styles.cell, styles.filled, isSelected && styles.selected, style]}
     >
       {captionText}
       {content.type === 'recipe' ? (
@@ -71,7 +73,7 @@ export function SlotCell({
       ) : (
         <Icon name="create-outline" color="muted" />
       )}
-      <Text variant="badge" align="center" numberOfLines={isNarrow ? 3 : 2} style={styles.title}>
+      <Text variant="badge" align="center" numberOfLines={titleLineCount} style={styles.title}>
         {title}
       </Text>
       {hasMenu && (

@@ -6,6 +6,7 @@ import type { PlanEntry } from '@domain/plan/plan-entry';
 import { resolvePlanEntry } from '@domain/plan/resolve-plan-entry';
 import { MEAL_SLOTS } from '@domain/recipe/recipe';
 import { useFocusedHousehold } from '@presentation/base/hooks/use-focused-household';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { ScreenScrollView } from '@presentation/base/layout/screen';
 import { DAY_BADGE_WIDTH, DayBadge } from '@presentation/base/planning/day-badge';
 import { formatPosition } from '@presentation/base/planning/format-position';
@@ -50,6 +51,7 @@ export function WeekGrid({
 }: WeekGridProps): ReactElement {
   const recipes = useFocusedHousehold((snapshot) => snapshot.recipes);
   const { width, fontScale } = useWindowDimensions();
+  const { isNarrow } = useLayout();
   const hasColumns = width / fontScale >= MIN_COLUMNS_WIDTH;
   const scrollViewRef = useRef<ScrollView>(null);
   const hasScrolledRef = useRef(false);
@@ -66,18 +68,19 @@ export function WeekGrid({
     const entry = findPlanEntry(entries, position);
     const positionText = formatPosition(position, today);
     return (
-      <View key={position.slot} style={hasColumns && styles.column}>
-        <SlotCell
-          positionLabel={position.date === today ? `${strings.plan.today}, ${positionText}` : positionText}
-          content={entry ? resolvePlanEntry(entry, recipes) : null}
-          caption={hasColumns ? null : strings.terms.mealTypes[position.slot]}
-          hasMenu={mode.type === 'edit'}
-          isSelected={mode.type === 'transfer' && mode.entryId === entry?.id}
-          isDropTarget={mode.type === 'transfer'}
-          onPress={() => onPressSlot(position)}
-          onLongPress={() => onLongPressSlot(position)}
-        />
-      </View>
+      <SlotCell
+        key={position.slot}
+        titleLineCount={isNarrow ? 3 : 2}
+        style={hasColumns && styles.column}
+        positionLabel={position.date === today ? `${strings.plan.today}, ${positionText}` : positionText}
+        content={entry ? resolvePlanEntry(entry, recipes) : null}
+        caption={hasColumns ? null : strings.terms.mealTypes[position.slot]}
+        hasMenu={mode.type === 'edit'}
+        isSelected={mode.type === 'transfer' && mode.entryId === entry?.id}
+        isDropTarget={mode.type === 'transfer'}
+        onPress={() => onPressSlot(position)}
+        onLongPress={() => onLongPressSlot(position)}
+      />
     );
   }
 

@@ -18,7 +18,7 @@ import { useIngredientList } from './use-ingredient-list';
 import { useNeedActions } from './use-need-actions';
 
 /** The rows that fit on a phone under the cover. The others mount right after the first frame. */
-const INITIAL_ROW_COUNT = 5;
+const INITIAL_ROW_COUNT = 3;
 
 function AllListedNotice(): ReactElement {
   const styles = useStyles();

@@ -4,14 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { formatFoodName } from '@domain/food/inflect-name';
 import type { Photo } from '@domain/scan/photo-source';
 import { isUnsureRow, type Region, type ReviewRow } from '@domain/scan/scan-session';
-import { createStylesHook } from '@presentation/base/theme/theme';
-import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
 import { PhotoImage } from '@presentation/base/widgets/photo-image';
-import { Pressable } from '@presentation/base/widgets/pressable';
-import { Text } from '@presentation/base/widgets/text';
 import { strings } from '@presentation/i18n/strings';
 import { createPointBox, toRect, type Size } from './photo-geometry';
-import { MAX_LABEL_WIDTH, positionLabels } from './position-labels';
+import { BoxLabel, DetectionBox } from './photo-markers';
+import { positionLabels } from './position-labels';
 
 export interface PhotoAnnotations {
   rows: readonly ReviewRow[];
@@ -34,7 +31,6 @@ export function AnnotatedPhoto({
   onSelectRow,
   onSelectPoint,
 }: PhotoAnnotations & { photo: Photo; size: Size }): ReactElement {
-  const styles = useStyles();
   const boxes = rows.flatMap((row) =>
     row.regions
       .filter((region) => region.photoId === photo.id)
@@ -62,70 +58,25 @@ export function AnnotatedPhoto({
         }
       />
       {stackedBoxes.map(({ row, index, text, boxRect }) => (
-        // Keyboards and screen readers reach a row's boxes through its one label.
-        <Pressable
+        <DetectionBox
           key={`${row.id}/${index}`}
-          label={text}
-          aria-hidden
-          tabIndex={-1}
-          onPress={() => onSelectRow(row)}
-          style={[
-            styles.box,
-            !row.kept && styles.uncheckedBox,
-            row.id === selectedRowId && styles.selectedBox,
-            boxRect,
-          ]}
+          {...boxRect}
+          row={row}
+          text={text}
+          isSelected={row.id === selectedRowId}
+          onSelect={onSelectRow}
         />
       ))}
-      {labels.map(({ row, text, labelRect: { left, top } }) => {
-        const isSelected = row.id === selectedRowId;
-        return (
-          <Pressable
-            key={row.id}
-            label={strings.review.describeBox(text)}
-            aria-current={isSelected}
-            hitSlop={SPACE.sm}
-            onPress={() => onSelectRow(row)}
-            style={[styles.label, isSelected && styles.selectedLabel, { left, top }]}
-          >
-            <Text
-              variant="badge"
-              color={isSelected ? 'onPrimary' : 'media'}
-              numberOfLines={1}
-              allowFontScaling={false}
-            >
-              {text}
-            </Text>
-          </Pressable>
-        );
-      })}
+      {labels.map(({ row, text, labelRect }) => (
+        <BoxLabel
+          key={row.id}
+          {...labelRect}
+          row={row}
+          text={text}
+          isSelected={row.id === selectedRowId}
+          onSelect={onSelectRow}
+        />
+      ))}
     </View>
   );
 }
-
-const useStyles = createStylesHook(({ colors }) => ({
-  box: {
-    position: 'absolute',
-    borderRadius: RADIUS.sm,
-    borderWidth: 2,
-    borderColor: colors.onMedia,
-    boxShadow: `0 0 2px 1px ${colors.scrim}`,
-  },
-  uncheckedBox: { borderStyle: 'dashed', borderWidth: 1.5 },
-  selectedBox: {
-    borderStyle: 'solid',
-    borderWidth: 3,
-    borderColor: colors.primary,
-    boxShadow: `0 0 0 2px ${colors.onMedia}`,
-  },
-  label: {
-    position: 'absolute',
-    maxWidth: MAX_LABEL_WIDTH,
-    paddingHorizontal: 7,
-    paddingVertical: 1,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.onMedia,
-    boxShadow: `0 0 3px ${colors.scrim}`,
-  },
-  selectedLabel: { zIndex: 1, backgroundColor: colors.primary },
-}));
