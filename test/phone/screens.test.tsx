@@ -23,7 +23,7 @@ it.each([
   ['Sign-in', { user: null }, 'Sign in with Google'],
   ['Onboarding', { rows: {} }, 'Tell us about your kitchen'],
   ['the first sync', { rows: {}, isOnline: false }, 'Needs a connection'],
-  ['Kitchen', { path: 'kitchen' }, 'Best before tomorrow'],
+  ['Kitchen', { path: 'kitchen' }, '1 day left'],
   ['Add item', { path: 'kitchen/add' }, 'Or add with details'],
   ['Edit item', { path: `kitchen/items/${createDemoKitchen().inventory[0].id}` }, 'Quantity'],
   ['Snap', { path: 'snap' }, 'One shelf at a time, labels facing out'],
@@ -68,6 +68,6 @@ it('offers a way back from a screen that throws', async () => {
   await screen.findByText('Something went wrong here');
   await pressControl('Back');
 
-  expect(await screen.findByText('Best before tomorrow')).toBeOnTheScreen();
+  expect(await screen.findByText('1 day left')).toBeOnTheScreen();
   spies.forEach((spy) => spy.mockRestore());
 });

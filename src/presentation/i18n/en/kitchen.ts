@@ -18,7 +18,7 @@ export const kitchen = {
   describeUseSoonHint: (count: number): string => `See meals that use ${count === 1 ? 'it' : 'them'}`,
   describeBestBefore: (date: string): string => `Best before ${date}`,
   describeDaysLeft: (dayCount: number): string =>
-    ['Best before today', 'Best before tomorrow'][dayCount] ?? `${dayCount} days left`,
+    dayCount === 0 ? 'Best before today' : `${formatCount(dayCount, 'day')} left`,
 };
 
 export const item = {

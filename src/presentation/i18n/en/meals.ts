@@ -27,6 +27,7 @@ export const meals = {
   offline: 'Your last results and saved recipes still open.',
 
   suggestions: 'Made for your kitchen',
+  suggestionsShort: 'For your kitchen',
   sortOrders: { coverage: 'Coverage', time: 'Time' },
   describeUseSoon: (names: readonly string[]): string => `Uses up ${abbreviateNames(names)}`,
   describeMissing: (names: readonly string[]): string => `Need ${abbreviateNames(names)}`,

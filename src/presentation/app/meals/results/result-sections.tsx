@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MealResults } from '@application/meals/meals-store';
 import type { MealFilters } from '@domain/recipe/meal-query';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { useIsOnline } from '@presentation/base/hooks/use-services';
 import { useSession } from '@presentation/base/hooks/use-session';
 import { useToday } from '@presentation/base/hooks/use-today';
@@ -35,6 +36,7 @@ export function ResultSections({
 }: ResultSectionsProps): ReactElement {
   const { meals } = useSession();
   const isOnline = useIsOnline();
+  const { isNarrow } = useLayout();
   const today = useToday();
   const { suggestions, classics } = useMealSummaries(results, sortOrder);
   const { query, date, isExhausted } = results;
@@ -71,7 +73,7 @@ export function ResultSections({
       {suggestions.length > 0 ? (
         <View role="region" aria-label={strings.meals.suggestions}>
           <SectionHeader
-            title={strings.meals.suggestions}
+            title={isNarrow ? strings.meals.suggestionsShort : strings.meals.suggestions}
             action={
               <SortChip
                 orders={SORT_ORDERS}

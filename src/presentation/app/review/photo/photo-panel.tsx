@@ -83,6 +83,11 @@ const useStyles = createStylesHook(({ colors }) => ({
   enlarge: { position: 'absolute', zIndex: 2, right: SPACE.sm, bottom: SPACE.sm },
   thumbnails: { position: 'absolute', zIndex: 2, left: 0, top: 0, maxHeight: '100%' },
   thumbnailList: { gap: SPACE.xs, padding: SPACE.sm },
-  thumbnail: { borderRadius: 15, borderWidth: 3, borderColor: colors.scrim },
-  selectedThumbnail: { borderColor: colors.onMedia },
+  thumbnail: {
+    borderRadius: 15,
+    borderWidth: 3,
+    borderColor: colors.onMedia,
+    boxShadow: `0 0 3px ${colors.scrim}`,
+  },
+  selectedThumbnail: { borderColor: colors.primary },
 }));
