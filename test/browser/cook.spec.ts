@@ -1,7 +1,8 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 import { buildIngredient, buildItem, buildRecipe } from '@domain/household/__fixtures__/row-builders';
 import { test } from '../support/browser-test';
 import { readRows } from '../support/household-rows';
+import { getButton } from '../support/locators';
 
 const ROWS = {
   recipes: [
@@ -15,8 +16,6 @@ const ROWS = {
   ],
 };
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name });
-
 async function readQuantitiesById(uid: string) {
   const rows = await readRows(uid, 'inventory');
   return Object.fromEntries(rows.filter((row) => !row.deleted).map((row) => [row.id, row.quantity]));
@@ -26,7 +25,7 @@ test.beforeEach(({ openApp }) => openApp({ rows: ROWS, path: '/recipes/fudge/coo
 
 test('cooking deducts only the comparable amounts by default', async ({ page, user }) => {
   await getButton(page, 'I cooked this').click();
-  await getButton(page, 'Update kitchen').click();
+  await getButton(page, /^Update kitchen/).click();
   await expect.poll(() => readQuantitiesById(user.uid)).toEqual({ chocolate: 150, honey: 1 });
 });
 
@@ -34,7 +33,7 @@ test('Undo reverts adjusted deductions', async ({ page, user }) => {
   await getButton(page, 'I cooked this').click();
   await page.getByLabel('Amount used: Dark chocolate').fill('80');
   await getButton(page, 'Used it up: Honey').click();
-  await getButton(page, 'Update kitchen').click();
+  await getButton(page, /^Update kitchen/).click();
   await expect.poll(() => readQuantitiesById(user.uid)).toEqual({ chocolate: 120 });
   await getButton(page, 'Undo').click();
   await expect.poll(() => readQuantitiesById(user.uid)).toEqual({ chocolate: 200, honey: 1 });
@@ -42,14 +41,14 @@ test('Undo reverts adjusted deductions', async ({ page, user }) => {
 
 test('checked steps and timers survive a restart', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Step 1' }).click();
-  await getButton(page, 'Start 20:00 timer').click();
+  await getButton(page, /^Start 20:00 timer/).click();
   await page.reload();
   await expect(page.getByRole('checkbox', { name: 'Step 1' })).toBeChecked();
   await expect(page.getByRole('timer')).toHaveText(/^1\d:\d\d$/);
 });
 
 test('a finished timer shows a dialog on another screen', async ({ page }) => {
-  await getButton(page, 'Start 20:00 timer').click();
+  await getButton(page, /^Start 20:00 timer/).click();
   await getButton(page, 'Back').click();
   await expect(page).toHaveURL(/kitchen/);
   await page.clock.setSystemTime(Date.now() + 21 * 60_000);

@@ -48,6 +48,19 @@ test.describe('on a Thursday', () => {
     await expect(getDinnerSlot(page, 'Tuesday')).toContainText('Ragu');
   });
 
+  test('cooking a planned meal marks its slot', async ({ page, openApp }) => {
+    await openApp({ rows: twoDinnerRows, path: '/plan' });
+    await getDinnerSlot(page, 'Friday').click();
+    await getButton(page, 'Cook').click();
+    await getButton(page, 'I cooked this').click();
+    await getButton(page, 'Done').click();
+    await expect(getButton(page, 'Cook')).toBeVisible();
+
+    await getButton(page, 'Back').click();
+
+    await expect(getDinnerSlot(page, 'Friday')).toHaveAccessibleName(/Ragu, cooked$/);
+  });
+
   test('a note can be edited', async ({ page, openApp }) => {
     await openApp({ path: '/plan' });
     await getDinnerSlot(page, 'Monday').click();

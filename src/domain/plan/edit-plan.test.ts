@@ -72,3 +72,17 @@ describe('movePlanEntry', () => {
     expect(summarizeList(applyChanges(twoMealRows, changes))).toEqual(['rice 200 g']);
   });
 });
+
+describe('a cooked entry', () => {
+  const cookedEntry = { ...entry, cookedRecipeId: 'pilaf' };
+
+  it('stays cooked when it is moved', () => {
+    const { plan } = applyChanges(rows, movePlanEntry(rows, cookedEntry, tuesday));
+    expect(findPlanEntry(plan, tuesday).cookedRecipeId).toBe('pilaf');
+  });
+
+  it('is copied as uncooked', () => {
+    const { plan } = applyChanges(rows, copyPlanEntry(cookedEntry, tuesday));
+    expect(findPlanEntry(plan, tuesday).cookedRecipeId).toBeNull();
+  });
+});

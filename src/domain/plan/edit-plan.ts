@@ -19,11 +19,14 @@ export function findPlanEntry(
   return plan.find((entry) => entry.date === date && entry.slot === slot);
 }
 
+type EntryContent = Pick<PlanEntry, 'recipeId' | 'note' | 'title'> &
+  Partial<Pick<PlanEntry, 'cookedRecipeId'>>;
+
 function createPlanEntry(
   { date, slot }: PlanPosition,
-  { recipeId, note, title }: Pick<PlanEntry, 'recipeId' | 'note' | 'title'>,
+  { recipeId, note, title, cookedRecipeId = null }: EntryContent,
 ): PlanEntry {
-  return { id: derivePlanEntryId({ date, slot }), date, slot, recipeId, note, title };
+  return { id: derivePlanEntryId({ date, slot }), date, slot, recipeId, note, title, cookedRecipeId };
 }
 
 /** Replaces any entry at `position`, and stores `recipe` if it is not stored yet. */
@@ -46,8 +49,9 @@ export function clearPlanEntry(entry: PlanEntry): RowChange[] {
   return [deleteRow('plan', entry.id)];
 }
 
+/** The copy is a new meal, so it is not cooked. */
 export function copyPlanEntry(entry: PlanEntry, position: PlanPosition): RowChange[] {
-  return [putRow('plan', createPlanEntry(position, entry))];
+  return [putRow('plan', createPlanEntry(position, { ...entry, cookedRecipeId: null }))];
 }
 
 export function movePlanEntry(
@@ -70,8 +74,8 @@ export function swapPlanEntries(
   second: PlanEntry,
 ): RowChange[] {
   return [
-    ...copyPlanEntry(first, second),
-    ...copyPlanEntry(second, first),
+    putRow('plan', createPlanEntry(second, first)),
+    putRow('plan', createPlanEntry(first, second)),
     ...swapPlanShares(shopping, first, second),
   ];
 }

@@ -13,5 +13,7 @@ export const planEntrySchema = z.object({
   note: noteSchema.nullable(),
   /** The recipe's title, shown as a note when the recipe no longer exists. */
   title: titleSchema.nullable().default(null),
+  /** An id and not a flag, because release 1.0 preserves this field when it replaces the slot's recipe. */
+  cookedRecipeId: idSchema.nullable().default(null),
 });
 export type PlanEntry = z.infer<typeof planEntrySchema>;

@@ -39,6 +39,11 @@ describe('computeWeekNeeds', () => {
     ]);
   });
 
+  it('omits cooked meals', () => {
+    const plan = twoMealRows.plan.map((entry) => ({ ...entry, cookedRecipeId: chili.id }));
+    expect(computeNeedsOnThursday({ ...twoMealRows, plan }).missing).toEqual([]);
+  });
+
   it('returns needs that can be added twice with the same result', () => {
     expect(summarizeList(addWeekNeeds(addWeekNeeds(twoMealRows)))).toEqual(['ground beef 1 kg']);
   });

@@ -12,6 +12,7 @@ import { computeCoverage } from '@domain/recipe/coverage';
 import { MEAL_SLOTS, type Recipe, type RecipeIngredient } from '@domain/recipe/recipe';
 import { scaleRecipe } from '@domain/recipe/scale-recipe';
 import { areNeedsListed, createRecipeNeeds, type RecipeNeed } from '@domain/shopping/add-recipe-needs';
+import { isEntryCooked } from './cooked-entries';
 import type { PlanEntry } from './plan-entry';
 import { resolvePlanEntry } from './resolve-plan-entry';
 
@@ -54,8 +55,8 @@ interface WeekNeedsInput {
   matcher: FoodMatcher<InventoryItem>;
 }
 
-function listPlannedMeals({ rows, dates, householdSize }: WeekNeedsInput): PlannedMeal[] {
-  const entries = rows.plan.filter(({ date }) => dates.includes(date));
+function listUncookedMeals({ rows, dates, householdSize }: WeekNeedsInput): PlannedMeal[] {
+  const entries = rows.plan.filter((entry) => dates.includes(entry.date) && !isEntryCooked(entry));
   return sortBy(entries, ['date', ({ slot }) => MEAL_SLOTS.indexOf(slot)]).flatMap((entry) => {
     const content = resolvePlanEntry(entry, rows.recipes);
     return content.type === 'recipe' ? [{ entry, recipe: scaleRecipe(content.recipe, householdSize) }] : [];
@@ -110,7 +111,7 @@ function sumByFood(
 
 export function computeWeekNeeds(input: WeekNeedsInput): WeekNeeds {
   const { rows, today, matcher } = input;
-  const [pastMeals, upcomingMeals] = partition(listPlannedMeals(input), ({ entry }) => entry.date < today);
+  const [pastMeals, upcomingMeals] = partition(listUncookedMeals(input), ({ entry }) => entry.date < today);
   return {
     missing: [
       ...sumByFood(listMissingIngredients(upcomingMeals, matcher), 'upcoming', rows),

@@ -22,7 +22,7 @@ export type StackParams = {
   Recipe: { recipeId: string; planEntryId?: string };
   NewRecipe: undefined;
   EditRecipe: { recipeId: string };
-  Cook: { recipeId: string; servings?: number };
+  Cook: { recipeId: string; servings?: number; planEntryId?: string };
   Settings: undefined;
   Profile: undefined;
   Credits: undefined;

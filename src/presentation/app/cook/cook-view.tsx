@@ -16,18 +16,18 @@ import { StepCard } from './step-card';
 import { StepProgress } from './step-progress';
 import { useCooking } from './use-cooking';
 
-export function CookView({
-  unscaledRecipe,
-  servings,
-}: {
+interface CookViewProps {
   unscaledRecipe: Recipe;
   servings: number;
-}): ReactElement {
+  planEntryId: string | undefined;
+}
+
+export function CookView({ unscaledRecipe, servings, planEntryId }: CookViewProps): ReactElement {
   // Releasing a wake lock that the system never granted would reject.
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { isWide } = useLayout();
   const recipe = useMemo(() => scaleRecipe(unscaledRecipe, servings), [unscaledRecipe, servings]);
-  const { checkedIndexes, resetSteps, finishCooking } = useCooking(recipe);
+  const { checkedIndexes, resetSteps, finishCooking } = useCooking(recipe, planEntryId);
   const currentIndex = recipe.steps.findIndex((_step, index) => !checkedIndexes.includes(index));
 
   return (

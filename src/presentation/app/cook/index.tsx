@@ -14,5 +14,5 @@ export function CookScreen({ route }: StackScreenProps<'Cook'>): ReactElement {
   const servings = recipeSchema.shape.servings.catch(householdSize).parse(route.params.servings);
 
   if (!recipe) return <MissingRecipeScreen title={strings.screenTitles.Cook} />;
-  return <CookView unscaledRecipe={recipe} servings={servings} />;
+  return <CookView unscaledRecipe={recipe} servings={servings} planEntryId={route.params.planEntryId} />;
 }

@@ -33,7 +33,7 @@ export function RecipeScreen({ route }: StackScreenProps<'Recipe'>): ReactElemen
           {recipe.origin === 'own' && <DeleteRecipeButton recipe={recipe} />}
         </>
       }
-      footer={<FooterActions recipe={recipe} servings={servings} />}
+      footer={<FooterActions recipe={recipe} servings={servings} planEntryId={planEntryId} />}
     />
   );
 }

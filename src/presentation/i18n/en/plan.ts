@@ -24,6 +24,7 @@ export const plan = {
   describeWeek,
   describePosition: (weekday: string, slot: MealSlot, date: string): string => `${weekday} ${slot}, ${date}`,
   describeSlot: (position: string, content: string): string => `${position}: ${content}`,
+  describeCooked: (title: string): string => `${title}, cooked`,
   describePlanned: (title: string, position: string): string => `${title} planned for ${position}`,
   describeMoved: (title: string, position: string): string => `${title} moved to ${position}`,
   describeCopied: (title: string, position: string): string => `${title} copied to ${position}`,
@@ -113,7 +114,7 @@ export const plan = {
     allListedTitle: 'Nothing more to add',
     allListedHint: 'Everything these meals are missing is on your list.',
     nothingMissingTitle: 'Nothing to buy',
-    nothingMissingHint: "None of this week's meals is missing an ingredient.",
+    nothingMissingHint: 'No meal left to cook this week is missing an ingredient.',
     describeScope: (week: string, householdSize: number): string =>
       `${week} · amounts for ${formatCount(householdSize, 'person', 'people')}`,
     describeShortfall: (amount: string): string => `You have some, but the week is ${amount} short`,

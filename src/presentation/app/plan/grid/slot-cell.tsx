@@ -17,6 +17,7 @@ interface SlotCellProps {
   /** The slot's name, for a layout without column headings. */
   caption: string | null;
   titleLineCount: number;
+  isCooked: boolean;
   hasMenu: boolean;
   isSelected: boolean;
   isDropTarget: boolean;
@@ -30,6 +31,7 @@ export function SlotCell({
   content,
   caption,
   titleLineCount,
+  isCooked,
   hasMenu,
   isSelected,
   isDropTarget,
@@ -62,7 +64,7 @@ export function SlotCell({
   const title = content.type === 'recipe' ? content.recipe.title : content.text;
   return (
     <Pressable
-      label={strings.plan.describeSlot(positionLabel, title)}
+      label={strings.plan.describeSlot(positionLabel, isCooked ? strings.plan.describeCooked(title) : title)}
       onPress={onPress}
       onLongPress={onLongPress}
       style={[styles.cell, styles.filled, isSelected && styles.selected, style]}
@@ -76,6 +78,11 @@ export function SlotCell({
       <Text variant="badge" align="center" numberOfLines={titleLineCount} style={styles.title}>
         {title}
       </Text>
+      {isCooked && (
+        <View style={styles.cookedIndicator}>
+          <Icon name="checkmark-circle" color="primary" />
+        </View>
+      )}
       {hasMenu && (
         <View style={styles.menuIndicator}>
           <Icon name="ellipsis-horizontal-circle-sharp" color="primary" />
@@ -103,5 +110,6 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
   filled: { borderColor: colors.surface, backgroundColor: colors.surface, boxShadow: shadows.card },
   selected: { borderColor: colors.primary, boxShadow: `0 0 0 2px ${colors.primary}` },
   title: { maxWidth: '100%', lineHeight: 14 },
+  cookedIndicator: { position: 'absolute', top: 2, left: 2 },
   menuIndicator: { position: 'absolute', top: 2, right: 2 },
 }));

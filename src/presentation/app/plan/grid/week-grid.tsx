@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ScrollView } from 'react-native';
 import type { LocalDate } from '@domain/calendar/local-date';
+import { isEntryCooked } from '@domain/plan/cooked-entries';
 import { findPlanEntry, type PlanPosition } from '@domain/plan/edit-plan';
 import type { PlanEntry } from '@domain/plan/plan-entry';
 import { resolvePlanEntry } from '@domain/plan/resolve-plan-entry';
@@ -75,6 +76,7 @@ export function WeekGrid({
         positionLabel={position.date === today ? `${strings.plan.today}, ${positionText}` : positionText}
         content={entry ? resolvePlanEntry(entry, recipes) : null}
         caption={hasColumns ? null : strings.terms.mealTypes[position.slot]}
+        isCooked={entry !== undefined && isEntryCooked(entry)}
         hasMenu={mode.type === 'edit'}
         isSelected={mode.type === 'transfer' && mode.entryId === entry?.id}
         isDropTarget={mode.type === 'transfer'}

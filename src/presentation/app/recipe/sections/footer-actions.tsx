@@ -9,7 +9,13 @@ import { SPACE } from '@presentation/base/theme/tokens';
 import { Button } from '@presentation/base/widgets/button';
 import { strings } from '@presentation/i18n/strings';
 
-export function FooterActions({ recipe, servings }: { recipe: Recipe; servings: number }): ReactElement {
+interface FooterActionsProps {
+  recipe: Recipe;
+  servings: number;
+  planEntryId: string | undefined;
+}
+
+export function FooterActions({ recipe, servings, planEntryId }: FooterActionsProps): ReactElement {
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasAllIngredients = computeCoverage(recipe.ingredients, useFoodMatcher()).missing.length === 0;
@@ -27,7 +33,7 @@ export function FooterActions({ recipe, servings }: { recipe: Recipe; servings: 
         label={strings.recipe.cook}
         icon="play-outline"
         variant={hasAllIngredients ? 'primary' : 'outline'}
-        onPress={() => navigation.navigate('Cook', { recipeId: recipe.id, servings })}
+        onPress={() => navigation.navigate('Cook', { recipeId: recipe.id, servings, planEntryId })}
         style={styles.button}
       />
       {isSheetOpen && <AddToPlanSheet recipe={recipe} onClose={() => setIsSheetOpen(false)} />}
