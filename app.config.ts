@@ -37,11 +37,14 @@ export function createAppConfig(variant: keyof typeof VARIANTS, brandDirectory: 
     version,
     platforms: ['ios', 'android', 'web'],
     scheme,
+    // On a phone in landscape, the keyboard leaves no room for a field between the header and the footer.
+    orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: `${brandDirectory}/icon.png`,
     ios: {
       bundleIdentifier: applicationId,
       supportsTablet: true,
+      entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
       config: { usesNonExemptEncryption: false },
     },
     android: {

@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { LOOPBACK_HOST } from './dev/emulator-settings';
-import { LOCAL_ENVIRONMENT } from './dev/local-environment';
+import { LOCAL_ENVIRONMENT } from './tools/local-environment';
 
 const EXPORT_PORT = process.env.RUMMAGE_EXPORT_PORT ?? '8090';
 const EXPORT_DIRECTORY = `dist/${EXPORT_PORT}`;

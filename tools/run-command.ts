@@ -1,4 +1,4 @@
-import { LOCAL_ENVIRONMENT } from '../dev/local-environment';
+import { LOCAL_ENVIRONMENT } from './local-environment';
 
 /** Runs a command's `main` under LOCAL_ENVIRONMENT. An error is printed as one line, with exit code 1. */
 export function runCommand(main: () => Promise<void>): void {

@@ -13,6 +13,8 @@ export interface AppServices {
   account: AccountStore;
   /** Null follows the system. */
   appearance: PersistedStore<ColorScheme>;
+  /** True once the user has opened the system's setting for exact alarms. */
+  hasOpenedAlarmSettings: PersistedStore<boolean>;
   isOnline: ReadonlyStore<boolean>;
 }
 
@@ -21,15 +23,20 @@ export async function startAppServices(adapters: AppAdapters): Promise<AppServic
   adapters.connectivity.observeOnline((value) => isOnline.setState(value, true));
   adapters.photoFiles.deleteLeftovers();
 
+  function openPreference<Value>(name: string, schema: z.ZodType<Value>): Promise<PersistedStore<Value>> {
+    return openPersistedStore({
+      storage: adapters.preferences,
+      key: `rummage.${name}`,
+      schema,
+      onError: (error) => console.warn(`Cannot access the preference "${name}"`, error),
+    });
+  }
+
   return {
     adapters,
     isOnline,
     account: createAccountStore(adapters),
-    appearance: await openPersistedStore({
-      storage: adapters.preferences,
-      key: 'rummage.appearance',
-      schema: colorSchemeSchema,
-      onError: (error) => console.warn('Cannot access the preference "appearance"', error),
-    }),
+    appearance: await openPreference('appearance', colorSchemeSchema),
+    hasOpenedAlarmSettings: await openPreference('has-opened-alarm-settings', z.boolean()),
   };
 }

@@ -39,6 +39,13 @@ test('Undo reverts adjusted deductions', async ({ page, user }) => {
   await expect.poll(() => readQuantitiesById(user.uid)).toEqual({ chocolate: 200, honey: 1 });
 });
 
+test('closing the sheet with an adjusted amount asks first', async ({ page }) => {
+  await getButton(page, 'I cooked this').click();
+  await page.getByLabel('Amount used: Dark chocolate').fill('80');
+  await getButton(page, 'Close').click();
+  await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
+});
+
 test('checked steps and timers survive a restart', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Step 1' }).click();
   await getButton(page, /^Start 20:00 timer/).click();

@@ -88,6 +88,31 @@ test.describe('a review with detections', () => {
     await expect(page.getByRole('checkbox', { name: 'Keep Milk' })).not.toBeChecked();
   });
 
+  test('leaving with typed text asks first', async ({ page }) => {
+    await page.getByRole('textbox', { name: 'Add something we missed' }).fill('2 lemons');
+    await page.getByRole('button', { name: 'Close' }).click();
+
+    await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
+  });
+
+  test('typed text survives a second photo', async ({ page }) => {
+    const field = page.getByRole('textbox', { name: 'Add something we missed' });
+    await field.fill('2 lemons');
+    await page.getByRole('button', { name: 'Add another photo' }).click();
+    await pickPhoto(page);
+
+    await expect(page.getByRole('radio', { name: 'Photo 2' })).toBeChecked();
+    await expect(field).toHaveValue('2 lemons');
+  });
+
+  test('Undo restores an unedited review that was closed', async ({ page }) => {
+    await page.getByRole('button', { name: 'Close' }).click();
+    await page.getByRole('button', { name: 'Undo' }).click();
+    await page.getByRole('button', { name: 'Continue' }).click();
+
+    await expect(page.getByRole('checkbox', { name: 'Keep Milk' })).toBeChecked();
+  });
+
   test('the rows survive a restart, and the photo does not', async ({ page }) => {
     await page.getByRole('button', { name: 'It is Yogurt' }).click();
     await page.goto('/kitchen');

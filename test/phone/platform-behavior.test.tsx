@@ -1,6 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Modal, Platform } from 'react-native';
+import { AccessibilityInfo, Linking, Modal, Platform } from 'react-native';
+import { DEMO_RECIPES } from '../../dev/demo-kitchen/demo-recipes';
 import { pressControl, renderApp } from './render-app';
 
 jest.mock('expo-camera', () => ({}));
@@ -33,6 +34,15 @@ it('hides a toast after its duration', async () => {
   expect(screen.queryByLabelText('Undo')).toBeNull();
 });
 
+it('ignores a late layout event of a row that a search has removed', async () => {
+  await renderApp({ path: 'kitchen' });
+  const searchField = await screen.findByLabelText('Search your kitchen');
+  const cell = screen.root.find((node) => node.type === 'View' && node.props.index === 8);
+  const handleLayout = cell.props.onLayout;
+  await fireEventAsync.changeText(searchField, 'spinach');
+  expect(() => handleLayout({ nativeEvent: { layout: { width: 390, height: 60 } } })).not.toThrow();
+});
+
 if (Platform.OS === 'ios') {
   it('shows a dialog above a sheet without a second Modal', async () => {
     await openShoppingItem();
@@ -60,6 +70,24 @@ if (Platform.OS === 'ios') {
 }
 
 if (Platform.OS === 'android') {
+  describe('after a timer starts on Android 14', () => {
+    beforeEach(async () => {
+      jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+      await renderApp({ path: `recipes/${DEMO_RECIPES.curry.id}/cook` });
+      await pressControl(/^Start 5:00 timer/);
+    });
+
+    it('opens the setting for exact alarms', async () => {
+      await pressControl('Allow');
+      expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+    });
+
+    it('asks for exact alarms only once', async () => {
+      await pressControl('Allow');
+      expect(screen.queryByLabelText('Allow')).toBeNull();
+    });
+  });
+
   it('shows the date that was chosen in the system dialog', async () => {
     DateTimePickerAndroid.open.mockImplementation(({ onValueChange }) =>
       onValueChange({}, new Date(2031, 6, 19)),

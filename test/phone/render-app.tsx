@@ -56,6 +56,7 @@ export async function renderApp({
   );
 
   const services = await startAppServices({
+    alarms: { requestPermission: async () => true, scheduleAlarm: async () => {} },
     auth: { observeUser: createObserver(user) },
     camera: { ...createDeviceCamera(), pickPhoto: async () => 'file:///photo.jpg' },
     connectivity: { observeOnline: createObserver(isOnline) },
@@ -64,7 +65,7 @@ export async function renderApp({
       loadPhoto: async () => ({ base64: 'AAAA', width: 4, height: 3 }),
     },
     photoScanner: { scanPhoto: async () => createSuccess(RECOGNITION) },
-    preferences: { getItem: async () => null },
+    preferences: { getItem: async () => null, setItem: async () => {} },
     createId: randomUUID,
     getTimeZone: () => null,
     openRepository: async () => repository,

@@ -1,5 +1,5 @@
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '../../dev/emulator-settings';
-import { LOCAL_ENVIRONMENT } from '../../dev/local-environment';
+import { LOCAL_ENVIRONMENT } from '../../tools/local-environment';
 
 // The Admin SDK and @firebase/rules-unit-testing read the emulators' addresses from the environment.
 Object.assign(process.env, LOCAL_ENVIRONMENT, {

@@ -43,6 +43,8 @@ function startMetro(flags: Flags): ServerProcess {
   const args = ['start', 'dev', flags.lan ? '--lan' : '--localhost', '--port', String(METRO_PORT)];
   const env = {
     ...process.env,
+    // Metro cannot serve a lazy chunk from outside its project root, which is dev/.
+    EXPO_NO_METRO_LAZY: '1',
     ...(flags.demo && { EXPO_PUBLIC_DEV_USER: DEMO_USER_NAME }),
     ...(flags['sample-camera'] && { EXPO_PUBLIC_DEV_CAMERA: 'sample' }),
   };

@@ -23,6 +23,8 @@ export interface TimersStore {
   resumeTimer(timerId: string): Promise<void>;
   removeTimer(timerId: string): Promise<void>;
   finishDueTimers(): void;
+  /** Schedules the alarm of each running timer again. */
+  rescheduleAlarms(): Promise<void>;
   /** Keeps the stored timers, so their alarms are scheduled again when the same user's session reopens. */
   cancelAlarms(): Promise<void>;
 }
@@ -78,12 +80,17 @@ export async function openTimersStore({
     );
   }
 
+  function rescheduleAlarms(): Promise<void> {
+    return enqueueAlarmTask(() => Promise.all(getTimers().map(({ id }) => scheduleAlarmIfRunning(id))));
+  }
+
   // A force-stop on Android and a page reload both discard scheduled alarms.
-  void enqueueAlarmTask(() => Promise.all(getTimers().map(({ id }) => scheduleAlarmIfRunning(id))));
+  void rescheduleAlarms();
 
   return {
     list,
     isAlarmUnavailable,
+    rescheduleAlarms,
     startTimer(definition) {
       const otherTimers = getTimers().filter(({ id }) => id !== definition.id);
       void list.saveValue([...otherTimers, createRunningTimer(definition, Date.now())]);

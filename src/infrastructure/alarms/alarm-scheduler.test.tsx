@@ -25,7 +25,7 @@ it('schedules a notification with sound for the trigger time', async () => {
   });
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'timer',
-    content: { title: 'Title', body: 'Body', sound: true },
+    content: { title: 'Title', body: 'Body', sound: true, interruptionLevel: 'timeSensitive' },
     trigger: { type: 'date', date: 5_000, channelId: 'cooking-timers' },
   });
 });

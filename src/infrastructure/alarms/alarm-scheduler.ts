@@ -8,7 +8,8 @@ const VIBRATION_PATTERN_MS = [0, 500, 250, 500, 250, 500];
 async function scheduleAlarm({ id, title, body, triggerAt }: Alarm): Promise<void> {
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true },
+    // On iOS, a Focus mode would delay a notification of the default level.
+    content: { title, body, sound: true, interruptionLevel: 'timeSensitive' },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
       date: triggerAt,

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { parseRecipeText, type ParsedRecipeText } from '@domain/parsing/parse-recipe-text';
 import { FieldError } from '@presentation/base/forms/field';
 import { TextInput } from '@presentation/base/forms/text-input';
-import { confirmDiscard } from '@presentation/base/hooks/use-discard-guard';
+import { guardClose } from '@presentation/base/hooks/use-discard-guard';
 import { Sheet } from '@presentation/base/layout/sheet';
 import { Button } from '@presentation/base/widgets/button';
 import { Text } from '@presentation/base/widgets/text';
@@ -25,14 +25,10 @@ export function PasteSheet({ onSubmit, onClose }: PasteSheetProps): ReactElement
     if (result.ok) onSubmit(result.value);
   }
 
-  async function closeSheet(): Promise<void> {
-    if (text.trim() === '' || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title={recipeForm.paste}
-      onClose={closeSheet}
+      onClose={guardClose(text.trim() !== '', onClose)}
       footer={
         <>
           {result.ok ? (

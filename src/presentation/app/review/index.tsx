@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { useStore } from 'zustand';
+import { useState, type ReactElement } from 'react';
+import { createStore, useStore } from 'zustand';
+import { showToast } from '@presentation/base/feedback/toast';
 import { useDiscardGuard } from '@presentation/base/hooks/use-discard-guard';
 import { useSession } from '@presentation/base/hooks/use-session';
 import { Screen } from '@presentation/base/layout/screen';
@@ -16,9 +17,23 @@ export function ReviewScreen({ navigation }: StackScreenProps<'Review'>): ReactE
   const session = useStore(review.draft);
   const photoCount = useStore(review.photos).length;
   const hasEdits = session !== null && session.isEdited && session.rows.length > 0;
-  const allowLeaving = useDiscardGuard(hasEdits, {
+  // A store, so that a keystroke renders only the footer.
+  const [pendingTextStore] = useState(() => createStore<string>(() => ''));
+  const hasPendingText = useStore(pendingTextStore, (text) => text.trim() !== '');
+
+  function closeReview(isSaved: boolean): void {
+    review.discardDraft();
+    // Without edits nothing was asked, and Android's back gesture resembles the swipe that removes a row.
+    if (isSaved || hasEdits || !session || session.rows.length === 0) return;
+    showToast(strings.review.discarded, {
+      label: strings.common.undo,
+      onPress: () => review.restoreDraft(session),
+    });
+  }
+
+  const allowLeaving = useDiscardGuard(hasEdits || hasPendingText, {
     message: strings.review.discardMessage,
-    onLeave: review.discardDraft,
+    onLeave: closeReview,
   });
   const submitReview = useSubmitReview(() => {
     allowLeaving();
@@ -26,7 +41,16 @@ export function ReviewScreen({ navigation }: StackScreenProps<'Review'>): ReactE
   });
 
   // The key remounts the editor on the newest photo when a photo is added.
-  if (session) return <ReviewEditor key={photoCount} session={session} onSubmit={submitReview} />;
+  if (session) {
+    return (
+      <ReviewEditor
+        key={photoCount}
+        session={session}
+        pendingTextStore={pendingTextStore}
+        onSubmit={submitReview}
+      />
+    );
+  }
   return (
     <Screen header={<StackHeader title={strings.screenTitles.Review} dismissal="close" />}>
       <EmptyState picture="camera" title={strings.review.noDraftTitle}>

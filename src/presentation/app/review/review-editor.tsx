@@ -1,5 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { StoreApi } from 'zustand';
 import type { ReviewRow, ScanSession } from '@domain/scan/scan-session';
 import { listKeptRows } from '@domain/scan/submit-session';
 import { Screen } from '@presentation/base/layout/screen';
@@ -19,13 +20,13 @@ import { usePhotoLayout } from './use-photo-layout';
 import { usePhotoSelection } from './use-photo-selection';
 import { useReviewActions, type ReviewSheet } from './use-review-actions';
 
-export function ReviewEditor({
-  session,
-  onSubmit,
-}: {
+interface ReviewEditorProps {
   session: ScanSession;
+  pendingTextStore: StoreApi<string>;
   onSubmit: () => void;
-}): ReactElement {
+}
+
+export function ReviewEditor({ session, pendingTextStore, onSubmit }: ReviewEditorProps): ReactElement {
   const { photos, photo, selectedRowId, selectPhoto, selectRow } = usePhotoSelection();
   const { isPinned, photoStyle, bodyStyle } = usePhotoLayout(photo);
   const [sheet, setSheet] = useState<ReviewSheet | null>(null);
@@ -80,7 +81,14 @@ export function ReviewEditor({
           }
         />
       }
-      footer={<ReviewFooter keptCount={keptCount} onAddFoods={actions.addFoods} onSubmit={onSubmit} />}
+      footer={
+        <ReviewFooter
+          keptCount={keptCount}
+          pendingTextStore={pendingTextStore}
+          onAddFoods={actions.addFoods}
+          onSubmit={onSubmit}
+        />
+      }
     >
       <View style={bodyStyle}>
         {isPinned && photoPanel}

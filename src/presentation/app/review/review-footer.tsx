@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useStore, type StoreApi } from 'zustand';
 import { toTypedFood, type TypedFood } from '@domain/inventory/typed-food';
 import type { ParsedLine } from '@domain/parsing/parse-line';
 import { FieldError } from '@presentation/base/forms/field';
@@ -9,17 +10,27 @@ import { strings } from '@presentation/i18n/strings';
 
 interface ReviewFooterProps {
   keptCount: number;
+  pendingTextStore: StoreApi<string>;
   onAddFoods: (foods: readonly TypedFood[]) => void;
   onSubmit: () => void;
 }
 
-export function ReviewFooter({ keptCount, onAddFoods, onSubmit }: ReviewFooterProps): ReactElement {
+export function ReviewFooter({
+  keptCount,
+  pendingTextStore,
+  onAddFoods,
+  onSubmit,
+}: ReviewFooterProps): ReactElement {
   function addLines(lines: ParsedLine[]): boolean {
     onAddFoods(lines.map(toTypedFood));
     return true;
   }
 
-  const { textState, hasPendingText, errorMessage, addPendingLines } = usePendingLines(addLines);
+  const pendingText = useStore(pendingTextStore);
+  const { textState, hasPendingText, errorMessage, addPendingLines } = usePendingLines(addLines, [
+    pendingText,
+    pendingTextStore.setState,
+  ]);
 
   async function submitReview(): Promise<void> {
     if (await addPendingLines()) onSubmit();

@@ -62,7 +62,7 @@ export function SnapScreen({ navigation, route }: StackScreenProps<'Snap'>): Rea
         />
       )}
       {/* The preview stays mounted behind a notice, to report a permission that is granted later. */}
-      <View style={notice ? styles.hidden : styles.camera}>
+      <View aria-hidden={notice !== null} style={notice ? styles.hidden : styles.camera}>
         <Viewfinder
           photo={photo}
           isTorchOn={isTorchOn && !photo && !notice}
@@ -100,5 +100,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.xs,
     paddingBottom: SPACE.lg,
   },
-  hidden: { display: 'none' },
+  // On iOS, `display: none` would unmount the native camera view.
+  hidden: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
 });

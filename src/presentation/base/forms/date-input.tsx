@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
-import { Keyboard, Platform } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard, Platform, View } from 'react-native';
 import { parseLocalDate, toLocalDate } from '@domain/calendar/local-date';
 import { useToday } from '@presentation/base/hooks/use-today';
 import { useTheme } from '@presentation/base/theme/theme';
@@ -10,6 +10,7 @@ import { Text } from '@presentation/base/widgets/text';
 import { formatDate } from '@presentation/i18n/format-date';
 import { strings } from '@presentation/i18n/strings';
 import type { DateInputProps } from './date-input-props';
+import { useRevealField } from './form-scroll-view';
 import { useInputFrameStyles } from './input-frame';
 
 /** Opens the system's calendar: inline on iOS, and as a dialog on Android. */
@@ -18,6 +19,8 @@ export function DateInput({ label, value, onChange }: DateInputProps): ReactElem
   const styles = useInputFrameStyles();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
+  const calendarRef = useRef<View>(null);
+  const revealCalendar = useRevealField(calendarRef, isOpen);
   const valueText = value ? formatDate(value, 'full') : strings.common.chooseDate;
 
   const selectedDate = parseLocalDate(value ?? today);
@@ -52,14 +55,16 @@ export function DateInput({ label, value, onChange }: DateInputProps): ReactElem
         </Text>
       </Pressable>
       {isOpen && (
-        <DateTimePicker
-          mode="date"
-          display="inline"
-          value={selectedDate}
-          themeVariant={scheme}
-          accentColor={colors.primary}
-          onValueChange={selectDate}
-        />
+        <View ref={calendarRef} onLayout={revealCalendar}>
+          <DateTimePicker
+            mode="date"
+            display="inline"
+            value={selectedDate}
+            themeVariant={scheme}
+            accentColor={colors.primary}
+            onValueChange={selectDate}
+          />
+        </View>
       )}
     </>
   );

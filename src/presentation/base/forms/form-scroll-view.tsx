@@ -10,7 +10,6 @@ import {
   type RefObject,
 } from 'react';
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
-import { useIsKeyboardVisible } from '@presentation/base/hooks/use-is-keyboard-visible';
 import { getScrollDistance } from './get-scroll-distance';
 
 interface Viewport {
@@ -44,12 +43,11 @@ export function FormScrollView({ ref, ...props }: FormScrollViewProps): ReactEle
 }
 
 /**
- * Scrolls the nearest FormScrollView to `fieldRef` while `isFocused` and the keyboard is visible.
- * Returns the field's onLayout handler, which follows a multiline field as it grows.
+ * Scrolls the nearest FormScrollView to `fieldRef` while `isEditing`.
+ * Returns the field's onLayout handler, which follows the field as it grows.
  */
-export function useRevealField(fieldRef: RefObject<View | null>, isFocused: boolean): () => void {
+export function useRevealField(fieldRef: RefObject<View | null>, isEditing: boolean): () => void {
   const viewport = useContext(ViewportContext);
-  const isEditing = useIsKeyboardVisible() && isFocused;
 
   const revealField = useCallback(() => {
     if (!isEditing || !viewport) return;

@@ -4,6 +4,7 @@ import {
   View,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
+import { useIsKeyboardVisible } from '@presentation/base/hooks/use-is-keyboard-visible';
 import { createStylesHook, useTheme } from '@presentation/base/theme/theme';
 import { SPACE } from '@presentation/base/theme/tokens';
 import { TYPOGRAPHY } from '@presentation/base/theme/typography';
@@ -35,7 +36,8 @@ export function TextInput({
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   const frameRef = useRef<View>(null);
-  const revealField = useRevealField(frameRef, isFocused);
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const revealField = useRevealField(frameRef, isFocused && isKeyboardVisible);
 
   return (
     <View

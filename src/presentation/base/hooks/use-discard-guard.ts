@@ -13,10 +13,17 @@ export function confirmDiscard(message: string = strings.common.discardMessage):
   });
 }
 
+/** Returns a sheet's close handler, which asks before it calls `onClose` while `hasEdits`. */
+export function guardClose(hasEdits: boolean, onClose: () => void): () => Promise<void> {
+  return async () => {
+    if (!hasEdits || (await confirmDiscard())) onClose();
+  };
+}
+
 interface DiscardGuardOptions {
   message?: string;
   /** Called on every way out of the screen. */
-  onLeave?: () => void;
+  onLeave?: (isSaved: boolean) => void;
 }
 
 /**
@@ -34,7 +41,7 @@ export function useDiscardGuard(
     const needsConfirmation = hasEdits && !isLeavingAllowedRef.current;
     if (needsConfirmation && !(await confirmDiscard(message))) return;
     navigation.dispatch(data.action);
-    onLeave?.();
+    onLeave?.(isLeavingAllowedRef.current);
   });
 
   return () => {

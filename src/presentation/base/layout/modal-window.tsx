@@ -16,8 +16,6 @@ export function ModalWindow({ label, onClose, children }: ModalWindowProps): Rea
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      // The default is portrait only, which would rotate an iPhone that is held in landscape.
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
       onRequestClose={onClose}
     >

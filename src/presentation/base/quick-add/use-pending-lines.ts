@@ -22,8 +22,12 @@ function parseAllLines(text: string): ParsedLine[] | null {
 }
 
 /** Holds the text of a QuickAddField, so that a screen's submit button also adds what is still typed in it. */
-export function usePendingLines(onAdd: (lines: ParsedLine[]) => boolean | Promise<boolean>): PendingLines {
-  const [text, setText] = useState('');
+export function usePendingLines(
+  onAdd: (lines: ParsedLine[]) => boolean | Promise<boolean>,
+  externalTextState?: PendingLines['textState'],
+): PendingLines {
+  const localTextState = useState('');
+  const [text, setText] = externalTextState ?? localTextState;
   const [rejectedText, setRejectedText] = useState<string | null>(null);
 
   async function addPendingLines(): Promise<boolean> {

@@ -18,6 +18,9 @@ export const cooking = {
   backToCooking: 'Back to cooking',
   noAlarmTitle: "Timers can't ring",
   noAlarmMessage: "Keep Rummage open, or allow its notifications in your phone's settings.",
+  exactAlarmTitle: 'Let timers ring on time',
+  exactAlarmMessage: 'Turn on “Alarms & reminders” for Rummage.',
+  allowExactAlarms: 'Allow',
   describeStart: (countdown: string): string => `Start ${countdown} timer`,
   describeTimerAction: (action: string, countdown: string, stepIndex: number): string =>
     `${action} ${countdown} timer for step ${stepIndex + 1}`,

@@ -71,6 +71,7 @@ export const review = {
   noDraftTitle: 'Nothing to review yet',
   emptyTitle: 'No ingredients found',
   emptyMessage: 'Try one shelf at a time, in good light, with labels facing out.',
+  discarded: 'Scan discarded',
   discardMessage: 'Nothing from this photo has been added to your kitchen yet.',
   recount: 'These are the same ones',
   upToDate: 'Your kitchen was already up to date',

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Deduction } from '@domain/cooking/deduction';
 import type { Recipe } from '@domain/recipe/recipe';
+import { guardClose } from '@presentation/base/hooks/use-discard-guard';
 import { Sheet } from '@presentation/base/layout/sheet';
 import { SPACE } from '@presentation/base/theme/tokens';
 import { Button } from '@presentation/base/widgets/button';
@@ -22,7 +23,7 @@ interface DeductionsSheetProps {
 
 export function DeductionsSheet({ recipe, onConfirm, onClose }: DeductionsSheetProps): ReactElement {
   const { cooking, common } = strings;
-  const { rows, editRow } = useDeductionRows(recipe);
+  const { rows, hasEdits, editRow } = useDeductionRows(recipe);
   const [comparableRows, incomparableRows] = partition(rows, ({ proposal }) => proposal.quantity !== null);
   const selectedRows = rows.filter(({ isSelected }) => isSelected);
   const deductions = selectedRows.flatMap(({ deduction }) => (deduction.ok ? [deduction.value] : []));
@@ -41,7 +42,7 @@ export function DeductionsSheet({ recipe, onConfirm, onClose }: DeductionsSheetP
   return (
     <Sheet
       title={cooking.deductionsTitle}
-      onClose={onClose}
+      onClose={guardClose(hasEdits, onClose)}
       footer={
         <Button
           label={selectedRows.length > 0 ? cooking.updateKitchen : common.done}

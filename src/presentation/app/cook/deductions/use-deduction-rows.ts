@@ -37,6 +37,7 @@ function createRowState(
 /** Returns the proposals for the current inventory, with the user's edits applied. */
 export function useDeductionRows({ ingredients }: Recipe): {
   rows: DeductionRowState[];
+  hasEdits: boolean;
   editRow: (itemId: string, edit: RowEdit) => void;
 } {
   const matcher = useFoodMatcher();
@@ -49,6 +50,7 @@ export function useDeductionRows({ ingredients }: Recipe): {
 
   return {
     rows: proposals.map((proposal) => createRowState(proposal, editsByItemId.get(proposal.item.id))),
+    hasEdits: editsByItemId.size > 0,
     editRow: (itemId, edit) =>
       setEditsByItemId((edits) => new Map(edits).set(itemId, { ...edits.get(itemId), ...edit })),
   };

@@ -9,6 +9,7 @@ import { Banner } from '@presentation/base/widgets/banner';
 import { Chip } from '@presentation/base/widgets/chip';
 import { Text } from '@presentation/base/widgets/text';
 import { strings } from '@presentation/i18n/strings';
+import { ExactAlarmBanner, needsExactAlarmPermission } from './exact-alarm-banner';
 import { TimerControls } from './timer-controls';
 import { useCountdown } from './use-countdown';
 
@@ -52,6 +53,7 @@ export function ActiveTimers({ recipeId }: { recipeId: string }): ReactElement |
           message={cooking.noAlarmMessage}
         />
       )}
+      {!isAlarmUnavailable && needsExactAlarmPermission() && <ExactAlarmBanner />}
       <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
         {activeTimers.map((timer) => (
           <TimerChip

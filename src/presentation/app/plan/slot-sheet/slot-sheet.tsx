@@ -9,7 +9,7 @@ import { noteSchema } from '@domain/plan/plan-entry';
 import { LIMITS } from '@domain/validation/limits';
 import { FormTextField } from '@presentation/base/forms/form-text-field';
 import { SearchField } from '@presentation/base/forms/search-field';
-import { confirmDiscard } from '@presentation/base/hooks/use-discard-guard';
+import { guardClose } from '@presentation/base/hooks/use-discard-guard';
 import { useHousehold } from '@presentation/base/hooks/use-session';
 import { useSingleFlight } from '@presentation/base/hooks/use-single-flight';
 import { useToday } from '@presentation/base/hooks/use-today';
@@ -65,15 +65,11 @@ export function SlotSheet({ target, note, onClose }: SlotRequest & { onClose: ()
     navigation.navigate('Tabs', { screen: 'Meals' });
   }
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   if (isEditingNote) {
     return (
       <Sheet
         title={title}
-        onClose={requestClose}
+        onClose={guardClose(isDirty, onClose)}
         footer={<Button label={strings.plan.note.save} onPress={submitNote} />}
       >
         <FormTextField
@@ -107,7 +103,7 @@ export function SlotSheet({ target, note, onClose }: SlotRequest & { onClose: ()
   return (
     <Sheet
       title={title}
-      onClose={requestClose}
+      onClose={guardClose(isDirty, onClose)}
       header={<SearchField label={strings.plan.picker.search} value={query} onChange={setQuery} />}
     >
       <View style={{ minHeight: windowHeight * PICKER_HEIGHT_RATIO }}>

@@ -13,7 +13,7 @@ import { ChipSelect } from '@presentation/base/forms/chip-select';
 import { Field } from '@presentation/base/forms/field';
 import { FormTextField } from '@presentation/base/forms/form-text-field';
 import { QUANTITY_KEYBOARD_TYPE } from '@presentation/base/forms/quantity-keyboard';
-import { confirmDiscard } from '@presentation/base/hooks/use-discard-guard';
+import { guardClose } from '@presentation/base/hooks/use-discard-guard';
 import { Sheet } from '@presentation/base/layout/sheet';
 import { FoodSuggestions } from '@presentation/base/quick-add/food-suggestions';
 import { Button } from '@presentation/base/widgets/button';
@@ -56,14 +56,10 @@ export function IngredientSheet({ ingredient, onSave, onClose }: IngredientSheet
     onClose();
   }
 
-  async function closeSheet(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title={strings.recipeForm.editIngredient}
-      onClose={closeSheet}
+      onClose={guardClose(isDirty, onClose)}
       footer={<Button label={strings.common.done} onPress={handleSubmit(saveIngredient)} />}
     >
       <FormTextField

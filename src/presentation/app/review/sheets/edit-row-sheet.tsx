@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { RowEdit } from '@domain/scan/edit-session';
-import { confirmDiscard } from '@presentation/base/hooks/use-discard-guard';
+import { guardClose } from '@presentation/base/hooks/use-discard-guard';
 import { pickEditedValues, submitItemForm } from '@presentation/base/item-form/form-actions';
 import { ItemFields } from '@presentation/base/item-form/item-fields';
 import type { ItemFormOutput } from '@presentation/base/item-form/item-form-schema';
@@ -25,14 +25,10 @@ export function EditRowSheet({ initialValues, onSave, onClose }: EditRowSheetPro
     onClose();
   }
 
-  async function closeSheet(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       title={strings.screenTitles.EditItem}
-      onClose={closeSheet}
+      onClose={guardClose(isDirty, onClose)}
       footer={<Button label={strings.common.save} onPress={() => submitItemForm(form, saveRow)} />}
     >
       <ItemFields form={form} />

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { toTypedFood, type TypedFood } from '@domain/inventory/typed-food';
 import type { Region } from '@domain/scan/scan-session';
+import { guardClose } from '@presentation/base/hooks/use-discard-guard';
 import { useSession } from '@presentation/base/hooks/use-session';
 import { Sheet } from '@presentation/base/layout/sheet';
 import { QuickAddField } from '@presentation/base/quick-add/quick-add-field';
@@ -23,6 +24,7 @@ interface NameSheetProps {
 /** Shows a crop of the photo and asks what it is. */
 export function NameSheet({ region, guesses, onName, onClose, footer }: NameSheetProps): ReactElement {
   const photo = useStore(useSession().review.photos).find(({ id }) => id === region?.photoId);
+  const [text, setText] = useState('');
 
   function submitFoods(foods: TypedFood[]): boolean {
     onName(foods);
@@ -31,7 +33,7 @@ export function NameSheet({ region, guesses, onName, onClose, footer }: NameShee
   }
 
   return (
-    <Sheet title={strings.review.unnamed} onClose={onClose} footer={footer}>
+    <Sheet title={strings.review.unnamed} onClose={guardClose(text.trim() !== '', onClose)} footer={footer}>
       <View style={styles.summary}>
         {photo && region && <PhotoCrop photo={photo} box={region.box} side={132} />}
         {guesses.length > 0 && (
@@ -53,6 +55,7 @@ export function NameSheet({ region, guesses, onName, onClose, footer }: NameShee
         label={strings.review.namePlaceholder}
         autoFocus={guesses.length === 0}
         previewPosition="above"
+        textState={[text, setText]}
         onAdd={(lines) => submitFoods(lines.map(toTypedFood))}
       />
     </Sheet>
