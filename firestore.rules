@@ -192,12 +192,13 @@ service cloud.firestore {
 
       match /plan/{rowId} {
         function isPlanEntry(data) {
-          return isRowWrite(data, ['date', 'slot', 'recipeId', 'note', 'title', 'cookedRecipeId'])
+          return isRowWrite(data, ['date', 'slot', 'recipeId', 'note', 'title', 'servings', 'cookedRecipeId'])
             && data.id == rowId
             && data.userId == userId
             && isLocalDate(data.date)
             && data.slot in ['breakfast', 'lunch', 'dinner']
             && (data.recipeId == null || isId(data.recipeId))
+            && (data.get('servings', null) == null || isCount(data.servings, 48))
             && (data.get('cookedRecipeId', null) == null || isId(data.cookedRecipeId))
             && (data.note == null || isText(data.note, 100))
             && (data.get('title', null) == null || isText(data.title, 100));

@@ -37,7 +37,7 @@ function createDemoPlan(today: LocalDate): PlanEntry[] {
       typeof meal === 'string'
         ? { recipeId: null, title: null, note: meal }
         : { recipeId: meal.id, title: meal.title, note: null };
-    return { id: derivePlanEntryId(position), ...position, ...content, cookedRecipeId: null };
+    return { id: derivePlanEntryId(position), ...position, ...content, servings: null, cookedRecipeId: null };
   });
 }
 

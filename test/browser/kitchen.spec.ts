@@ -109,3 +109,27 @@ test("the browser's Back button asks before it discards typed text", async ({ pa
   await expect(page.getByRole('button', { name: 'Egg, 2 pcs' })).toBeVisible();
   await expect(page).toHaveURL('/kitchen');
 });
+
+test.describe('quick add in Add item', () => {
+  test.beforeEach(async ({ page, openApp }) => {
+    await openApp({ path: '/kitchen/add' });
+    await page.getByPlaceholder(/paste a list/).fill('tofu');
+  });
+
+  test('takes the details that were chosen below it', async ({ page, user }) => {
+    await page.getByRole('textbox', { name: 'Quantity' }).fill('200');
+    await page.getByRole('radio', { name: 'Pantry' }).click();
+    await page.getByRole('button', { name: 'Add to kitchen' }).click();
+
+    await expect
+      .poll(() => readRows(user.uid, 'inventory'))
+      .toMatchObject([{ quantity: 200, unit: 'g', location: 'pantry' }]);
+  });
+
+  test('offers Done after a line was added', async ({ page }) => {
+    await page.keyboard.press('Enter');
+    await page.getByRole('button', { name: 'Done' }).click();
+
+    await expect(page.getByRole('heading', { name: 'Kitchen' })).toBeVisible();
+  });
+});

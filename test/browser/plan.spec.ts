@@ -48,6 +48,20 @@ test.describe('on a Thursday', () => {
     await expect(getDinnerSlot(page, 'Tuesday')).toContainText('Ragu');
   });
 
+  test('a planned meal keeps the servings that it was added with', async ({ page, openApp }) => {
+    await openApp({ rows: baseRows, path: '/recipes/ragu' });
+    await getButton(page, 'Increase servings').click();
+    const servingsText = await page.getByText(/^Serves /).textContent();
+    await getButton(page, 'Add to plan').click();
+    await getButton(page, /^Today/).click();
+    await getButton(page, 'Undo').waitFor();
+
+    await page.goto('/plan');
+    await getDinnerSlot(page, 'Thursday').click();
+
+    await expect(page.getByText(/^Serves /)).toHaveText(servingsText);
+  });
+
   test('cooking a planned meal marks its slot', async ({ page, openApp }) => {
     await openApp({ rows: twoDinnerRows, path: '/plan' });
     await getDinnerSlot(page, 'Friday').click();

@@ -50,6 +50,20 @@ test.describe('a review with detections', () => {
     await expect(page.getByRole('button', { name: 'Butter, 2 pcs' })).toBeVisible();
   });
 
+  test('a corrected count replaces a higher listed one', async ({ page }) => {
+    await page.getByRole('checkbox', { name: 'These are the same ones' }).check();
+    await page.getByRole('button', { name: 'Increase Butter' }).click();
+    await page.getByRole('button', { name: 'Decrease Butter' }).click();
+    await page.getByRole('button', { name: /^Add to kitchen/ }).click();
+
+    await expect(page.getByRole('button', { name: 'Butter, 1 pc' })).toBeVisible();
+  });
+
+  test('tapping a row scrolls its actions into view', async ({ page }) => {
+    await page.getByRole('button', { name: /^Milk, Sure/ }).click();
+    await expect(page.getByRole('button', { name: 'Remove Milk' })).toBeInViewport({ ratio: 1 });
+  });
+
   test('a crop, a tapped point and a usual food each add a row', async ({ page }) => {
     await page.getByRole('button', { name: 'Name unknown item 1' }).click();
     await page.getByRole('button', { name: 'It is Cream' }).click();

@@ -1,7 +1,9 @@
 import { expect } from '@playwright/test';
+import { buildIngredient, buildRecipe } from '@domain/household/__fixtures__/row-builders';
 import { createDemoKitchen } from '../../dev/demo-kitchen/demo-kitchen';
 import { DEMO_RECIPES } from '../../dev/demo-kitchen/demo-recipes';
 import { test } from '../support/browser-test';
+import { createProfile, seedRows } from '../support/household-rows';
 
 test.beforeEach(({ openApp }) => openApp({ rows: createDemoKitchen(), path: '/saved' }));
 
@@ -27,4 +29,16 @@ test('returns from the recipe form to My recipes', async ({ page }) => {
   await page.getByRole('button', { name: 'Close' }).click();
 
   await expect(page.getByRole('radio', { name: 'My recipes' })).toBeChecked();
+});
+
+test('names every diet that a recipe breaks', async ({ page, user }) => {
+  await seedRows(user.uid, {
+    profile: [{ ...createProfile(), diets: ['vegetarian', 'nut-free'] }],
+    recipes: [buildRecipe('Waldorf salad', [buildIngredient('bacon'), buildIngredient('walnut')])],
+  });
+  await page.getByRole('radio', { name: 'My recipes' }).click();
+
+  await expect(page.getByRole('button', { name: /^Waldorf salad/ })).toContainText(
+    'Not vegetarian or nut-free',
+  );
 });

@@ -74,6 +74,7 @@ export const ROW_ARBITRARIES = {
     date: localDate,
     slot: fc.constantFrom(...MEAL_SLOTS),
     recipeId: fc.option(id),
+    servings: fc.option(fc.integer({ min: 1, max: LIMITS.servings })),
     cookedRecipeId: fc.option(id),
     note: fc.option(createText(LIMITS.noteLength)),
     title: fc.option(title),

@@ -153,6 +153,7 @@ const INVALID_VALUES = {
     date: ['6 January', Timestamp.fromMillis(0)],
     slot: ['any'],
     recipeId: [5],
+    servings: [0, LIMITS.servings + 1],
     cookedRecipeId: [true],
     note: [buildText(LIMITS.noteLength + 1)],
     title: [buildText(LIMITS.titleLength + 1)],

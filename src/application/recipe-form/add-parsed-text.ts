@@ -1,5 +1,6 @@
 import { findFood } from '@domain/food/find-food';
 import { toTypedFood } from '@domain/inventory/typed-food';
+import { findAppliances } from '@domain/parsing/find-appliances';
 import type { ParsedLine } from '@domain/parsing/parse-line';
 import { parseList, type ParsedEntry } from '@domain/parsing/parse-list';
 import { parseRecipeText, type ParsedRecipeText } from '@domain/parsing/parse-recipe-text';
@@ -61,12 +62,13 @@ export function addPendingText(values: RecipeFormValues): RecipeFormValues {
   return addPendingSteps(addPendingIngredients(values));
 }
 
-/** Appends the rows of `recipe`. Keeps a non-blank title and minutes, and the servings of existing rows. */
+/** Appends the rows of `recipe`. Keeps a non-empty title, minutes and appliances, and the servings of existing rows. */
 export function addParsedRecipe(values: RecipeFormValues, recipe: ParsedRecipeText): RecipeFormValues {
   const hasIngredients = values.ingredients.length > 0;
   const details = {
     title: values.title.trim() || (recipe.title ?? ''),
     minutes: values.minutes.trim() || String(recipe.minutes ?? ''),
+    appliances: values.appliances.length > 0 ? values.appliances : findAppliances(recipe.steps),
     servings: hasIngredients ? values.servings : String(recipe.servings ?? values.servings),
   };
   return appendSteps(appendIngredients({ ...values, ...details }, recipe.ingredients), recipe.steps);

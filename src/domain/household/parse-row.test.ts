@@ -21,7 +21,7 @@ describe('parseRow', () => {
 
   it('gives an absent optional field its default', () => {
     const entry = { id: 'entry-1', date: '2026-01-06', slot: 'lunch', recipeId: null, note: 'Leftovers' };
-    expect(parseRow('plan', entry)).toEqual({ ...entry, title: null, cookedRecipeId: null });
+    expect(parseRow('plan', entry)).toEqual({ ...entry, title: null, servings: null, cookedRecipeId: null });
   });
 
   it("recomputes an item's normalizedName", () => {

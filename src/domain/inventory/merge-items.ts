@@ -18,6 +18,7 @@ export interface IncomingItem extends Pick<
   unit: Unit | null;
   /** The food may already be listed, in which case it is not added a second time. */
   isRecount?: boolean;
+  isCountedByUser?: boolean;
   /** The user's answer to an "expiry-conflict" outcome. */
   replacesExpired?: boolean;
 }
@@ -65,11 +66,12 @@ function selectEarlierDate(a: LocalDate, b: LocalDate): LocalDate {
   return a < b ? a : b;
 }
 
-/** A photo can hide food but cannot invent it, so a recount only raises a quantity. */
+/** A photo can hide food but cannot invent it, so only the user's own count lowers a quantity. */
 function recountItem(previous: InventoryItem, incoming: IncomingItem): MergeOutcome {
+  const userQuantity = incoming.isCountedByUser ? incoming.quantity : null;
   const item = {
     ...previous,
-    quantity: combineKnown(previous.quantity, incoming.quantity, Math.max),
+    quantity: userQuantity ?? combineKnown(previous.quantity, incoming.quantity, Math.max),
     unit: resolveMergedUnit(previous, incoming),
     bestBefore: incoming.bestBefore ?? previous.bestBefore,
   };

@@ -1,4 +1,5 @@
 import trim from 'lodash/trim';
+import { findLocation } from './locations';
 
 const MAX_HEADING_LENGTH = 50;
 const HEADING_MARKUP = /^#+ |:$|^\*\*[^*]+\*\*$|^[=-]{2,}.*[=-]{2}$/;
@@ -11,7 +12,7 @@ const LIST_TITLE =
   /^(?:[\w'’]+ ){0,2}(?:(?:shopping|grocery|food) list|groceries|shopping|inventory|list|to buy|to get)(?: for .*| [-–—(\d].*|, .*)?$/i;
 // Section names that are never a food. "Fruit" and "Sauce" can be, and are headings only when marked as such.
 const SECTION_NAME =
-  /^(?:dairy|produce|bakery|frozen|pantry|fridge|freezer|counter|household|other|misc|optional|to (?:serve|garnish|finish|decorate)|(?:wet|dry) ingredients|for (?:the )?[a-z -]+)$/i;
+  /^(?:dairy|produce|bakery|frozen|household|other|misc|optional|to (?:serve|garnish|finish|decorate)|(?:wet|dry) ingredients|for (?:the )?[a-z -]+)$/i;
 
 /** Returns `line` without heading markup and emoji. */
 export function getHeadingText(line: string): string {
@@ -35,5 +36,6 @@ export function isIngredientsHeading(line: string): boolean {
 export function isListHeading(line: string): boolean {
   const text = getHeadingText(line);
   if (text.length > MAX_HEADING_LENGTH || text.includes(':')) return false;
+  if (findLocation(text)) return true;
   return LIST_TITLE.test(text) || SECTION_NAME.test(text) || INGREDIENTS_HEADING.test(text);
 }

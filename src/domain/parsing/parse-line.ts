@@ -2,11 +2,13 @@ import { createFailure, createSuccess, type Result } from '@core/result';
 import type { Unit } from '@domain/amount/unit';
 import { findFood } from '@domain/food/find-food';
 import { PORTION_NOUNS } from '@domain/food/portions';
+import type { StorageLocation } from '@domain/inventory/location';
 import { countCharacters } from '@domain/validation/field-schemas';
 import { LIMITS } from '@domain/validation/limits';
 import { cleanLine } from './clean-line';
 import { extractAmount } from './extract-amount';
 import { extractName } from './extract-name';
+import { extractLocation } from './locations';
 import { matchAmount, type TypedAmount } from './match-amount';
 import { stripOptionalMarker, stripStockNote } from './notes';
 import { validateQuantity, type QuantityProblem } from './parse-quantity';
@@ -19,6 +21,8 @@ export interface ParsedLine {
   hasExplicitUnit: boolean;
   /** What the pieces are: "clove" for "3 cloves garlic". */
   portionNoun?: string;
+  /** Present when the text names a location. */
+  location?: StorageLocation;
   optional: boolean;
 }
 
@@ -51,8 +55,9 @@ function toCannedName(name: string): string {
 
 /** Parses one typed or pasted item, such as "2 lemons" or "milk 1,5 l". */
 export function parseLine(text: string): Result<ParsedLine, LineProblem> {
-  const line = cleanLine(text);
-  if (line.length > MAX_ITEM_LENGTH) return createFailure('name-too-long');
+  const cleanedText = cleanLine(text);
+  if (cleanedText.length > MAX_ITEM_LENGTH) return createFailure('name-too-long');
+  const { text: line, location } = extractLocation(cleanedText);
   const itemText = stripOptionalMarker(line);
   const { amount, clauses } = extractAmount(stripStockNote(itemText));
   const isCounted = matchAmount(itemText)?.value.conversion === null;
@@ -64,5 +69,5 @@ export function parseLine(text: string): Result<ParsedLine, LineProblem> {
   if (countCharacters(name) > LIMITS.nameLength) return createFailure('name-too-long');
   if (!parsedAmount.ok) return parsedAmount;
   const portionNoun = PORTION_NOUNS.find((noun) => noun === amount?.conversion?.id);
-  return createSuccess({ name, ...parsedAmount.value, portionNoun, optional: itemText !== line });
+  return createSuccess({ name, ...parsedAmount.value, portionNoun, location, optional: itemText !== line });
 }

@@ -27,6 +27,20 @@ describe('parseList', () => {
     expect(parseTexts(`${heading}\nmilk`)).toEqual(['milk']);
   });
 
+  it.each([
+    ['2 apples in the fridge', 'fridge'],
+    ['apples on my counter.', 'counter'],
+    ['Apples (Pantry)', 'pantry'],
+    ['apples, freezer', 'fridge'],
+    ['apples - in the cupboard', 'pantry'],
+    ['Fridge:\napples', 'fridge'],
+    ['Cupboard: apples', 'pantry'],
+    ['Fridge\napples on the counter', 'counter'],
+    ['Produce\napples', undefined],
+  ])('reads the location of %j as %s', (text, location) => {
+    expect(parseItems(text)).toMatchObject([{ name: 'apple', location }]);
+  });
+
   it.each(['Zorblax', 'Eggs:', '**Butter**', 'Fruit'])('keeps %j, which may be a food', (line) => {
     expect(parseTexts(`${line}\nmilk`)).toHaveLength(2);
   });

@@ -4,6 +4,7 @@ import { LIMITS } from '@domain/validation/limits';
 import { cleanLine } from './clean-line';
 import { flattenTables } from './flatten-tables';
 import { getHeadingText, isListHeading, isMarkedHeading } from './headings';
+import { findLocation } from './locations';
 import { isTextTooLong, splitLines } from './normalize-text';
 import { isNote } from './notes';
 import { parseLine, type LineProblem, type ParsedLine } from './parse-line';
@@ -46,15 +47,16 @@ function splitHeading(line: string, isLastLine: boolean): { heading: string | nu
   return hasHeading ? { heading: label, itemsText: labeledText } : { heading: null, itemsText };
 }
 
-function parseEntry(text: string, isOptional: boolean): ParsedEntry {
+/** A `heading` with the word "optional", or one that names a location, applies to the item. */
+function parseEntry(text: string, heading: string): ParsedEntry {
   const result = parseLine(text);
-  return {
-    text,
-    result: result.ok && isOptional ? createSuccess({ ...result.value, optional: true }) : result,
-  };
+  if (!result.ok) return { text, result };
+  const optional = result.value.optional || OPTIONAL_WORD.test(heading);
+  const location = result.value.location ?? findLocation(getHeadingText(heading));
+  return { text, result: createSuccess({ ...result.value, optional, location }) };
 }
 
-/** Parses normalized lines. The items under a heading with the word "optional" are optional. */
+/** Parses normalized lines. */
 export function extractEntries(lines: string[]): Result<ParsedEntry[], 'too-many-lines'> {
   const nonBlankLines = lines.filter((line) => line !== '');
   if (nonBlankLines.length > LIMITS.pastedLineCount) return createFailure('too-many-lines');
@@ -69,8 +71,7 @@ export function extractEntries(lines: string[]): Result<ParsedEntry[], 'too-many
     }
     const items = splitItems(itemsText);
     if (entries.length + items.length > LIMITS.pastedLineCount) return createFailure('too-many-lines');
-    const isOptional = OPTIONAL_WORD.test(heading ?? sectionHeading);
-    entries.push(...items.map((item) => parseEntry(item, isOptional)));
+    entries.push(...items.map((item) => parseEntry(item, heading ?? sectionHeading)));
   }
   return createSuccess(entries);
 }

@@ -21,6 +21,17 @@ describe('parseRecipeText', () => {
     });
   });
 
+  it.each(['Pancakes', 'Banana bread', 'Hummus'])(
+    'reads %j above measured ingredients as the title',
+    (title) => {
+      expect(parseRecipeText(`${title}\n2 eggs\nMix well.`).value.title).toBe(title);
+    },
+  );
+
+  it.each(['Salt\n2 eggs', 'Hummus\nBread'])('finds no title in the ingredients %j', (ingredients) => {
+    expect(parseRecipeText(`${ingredients}\nMix well.`).value.title).toBeNull();
+  });
+
   it('returns null for the fields that the text lacks', () => {
     expect(parseRecipeText(BODY).value).toMatchObject({ title: null, servings: null, minutes: null });
   });

@@ -7,6 +7,7 @@ import { cleanLine } from './clean-line';
 import { flattenTables } from './flatten-tables';
 import { getHeadingText, isIngredientsHeading, isListHeading, isMethodHeading } from './headings';
 import { isTextTooLong, splitLines, stripBullets } from './normalize-text';
+import { parseLine } from './parse-line';
 import { extractEntries, isItemText, type ListProblem, type ParsedEntry } from './parse-list';
 import { extractSteps } from './parse-steps';
 import { findMinutes, findServings, isMetadataLine } from './recipe-metadata';
@@ -43,6 +44,15 @@ function isFirstStep(line: string, ingredientLines: string[]): boolean {
   return isInstructionLine(line) || (FIRST_LIST_NUMBER.test(line) && isItemText(precedingLine));
 }
 
+/** A dessert or a sauce can also be an ingredient, but would then have an amount like `nextLine` has. */
+function isDishName(name: string, nextLine: string): boolean {
+  const category = findFood(name)?.category;
+  if (category === 'prepared') return true;
+  const nextItem = parseLine(nextLine);
+  const hasNextAmount = nextItem.ok && nextItem.value.quantity !== null;
+  return hasNextAmount && (category === 'dessert' || category === 'condiment');
+}
+
 /** A food name in the first line is the title only when it is a dish, or is set apart from the list. */
 function findTitle(firstLine: string, secondLine: string, hasIngredientsHeading: boolean): string | null {
   const isStructural = isListHeading(firstLine) || isMethodHeading(firstLine) || isMetadataLine(firstLine);
@@ -53,8 +63,7 @@ function findTitle(firstLine: string, secondLine: string, hasIngredientsHeading:
   if (isInstructionLine(firstLine)) return null;
   const isSetApart = secondLine === '' || isMetadataLine(secondLine) || firstLine.startsWith('#');
   if (!isItemText(title)) return title;
-  const isDish = findFood(title)?.category === 'prepared';
-  return (isSetApart || isDish) && !/\d/.test(title) ? title : null;
+  return (isSetApart || isDishName(title, secondLine)) && !/\d/.test(title) ? title : null;
 }
 
 /** Assigns each line to a section by the headings. Where a heading is absent, the wording decides. */

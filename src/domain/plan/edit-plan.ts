@@ -20,13 +20,22 @@ export function findPlanEntry(
 }
 
 type EntryContent = Pick<PlanEntry, 'recipeId' | 'note' | 'title'> &
-  Partial<Pick<PlanEntry, 'cookedRecipeId'>>;
+  Partial<Pick<PlanEntry, 'servings' | 'cookedRecipeId'>>;
 
 function createPlanEntry(
   { date, slot }: PlanPosition,
-  { recipeId, note, title, cookedRecipeId = null }: EntryContent,
+  { recipeId, note, title, servings = null, cookedRecipeId = null }: EntryContent,
 ): PlanEntry {
-  return { id: derivePlanEntryId({ date, slot }), date, slot, recipeId, note, title, cookedRecipeId };
+  return {
+    id: derivePlanEntryId({ date, slot }),
+    date,
+    slot,
+    recipeId,
+    note,
+    title,
+    servings,
+    cookedRecipeId,
+  };
 }
 
 /** Replaces any entry at `position`, and stores `recipe` if it is not stored yet. */
@@ -35,8 +44,9 @@ export function planRecipe(
   position: PlanPosition,
   recipe: Recipe,
   now: number,
+  servings: number | null = null,
 ): RowChange[] {
-  const entry = createPlanEntry(position, { recipeId: recipe.id, note: null, title: recipe.title });
+  const entry = createPlanEntry(position, { recipeId: recipe.id, note: null, title: recipe.title, servings });
   return [...saveRecipeIfAbsent(rows, recipe, now), putRow('plan', entry)];
 }
 

@@ -39,6 +39,30 @@ describe('computeWeekNeeds', () => {
     ]);
   });
 
+  it("scales a meal to its entry's servings", () => {
+    const rows = planDinners(chili, [friday]);
+    const plan = [{ ...rows.plan[0], servings: 3 }];
+    expect(computeNeedsOnThursday({ ...rows, plan }).missing[0].amounts).toEqual([
+      { quantity: 750, unit: 'g' },
+    ]);
+  });
+
+  describe('when the stock covers only the first of two meals in different weeks', () => {
+    const nextDates = listWeekDates('2027-01-14', 1);
+    const inventory = [buildItem('ground beef', { quantity: 600, unit: 'g' })];
+    const rows = planDinners(chili, [sunday, nextDates[0]], buildRows({ inventory }));
+
+    it('reports no shortfall in the first week', () => {
+      expect(computeNeedsOnThursday(rows).shortfalls).toEqual([]);
+    });
+
+    it('reports the remainder in the second week', () => {
+      const matcher = createFoodMatcher(inventory, []);
+      const needs = computeWeekNeeds({ rows, dates: nextDates, today: thursday, householdSize: 2, matcher });
+      expect(needs.shortfalls).toMatchObject([{ amounts: [{ quantity: 400, unit: 'g' }] }]);
+    });
+  });
+
   it('omits cooked meals', () => {
     const plan = twoMealRows.plan.map((entry) => ({ ...entry, cookedRecipeId: chili.id }));
     expect(computeNeedsOnThursday({ ...twoMealRows, plan }).missing).toEqual([]);

@@ -18,7 +18,7 @@ import { resolvePlanEntry } from './resolve-plan-entry';
 
 interface PlannedMeal {
   entry: PlanEntry;
-  /** Scaled to the household. */
+  /** Scaled to the entry's servings. */
   recipe: Recipe;
 }
 
@@ -55,11 +55,15 @@ interface WeekNeedsInput {
   matcher: FoodMatcher<InventoryItem>;
 }
 
-function listUncookedMeals({ rows, dates, householdSize }: WeekNeedsInput): PlannedMeal[] {
-  const entries = rows.plan.filter((entry) => dates.includes(entry.date) && !isEntryCooked(entry));
+function listUncookedMeals(
+  { rows, householdSize }: WeekNeedsInput,
+  isDateIncluded: (date: LocalDate) => boolean,
+): PlannedMeal[] {
+  const entries = rows.plan.filter((entry) => isDateIncluded(entry.date) && !isEntryCooked(entry));
   return sortBy(entries, ['date', ({ slot }) => MEAL_SLOTS.indexOf(slot)]).flatMap((entry) => {
     const content = resolvePlanEntry(entry, rows.recipes);
-    return content.type === 'recipe' ? [{ entry, recipe: scaleRecipe(content.recipe, householdSize) }] : [];
+    if (content.type !== 'recipe') return [];
+    return { entry, recipe: scaleRecipe(content.recipe, entry.servings ?? householdSize) };
   });
 }
 
@@ -110,13 +114,19 @@ function sumByFood(
 }
 
 export function computeWeekNeeds(input: WeekNeedsInput): WeekNeeds {
-  const { rows, today, matcher } = input;
-  const [pastMeals, upcomingMeals] = partition(listUncookedMeals(input), ({ entry }) => entry.date < today);
+  const { rows, dates, today, matcher } = input;
+  const weekMeals = listUncookedMeals(input, (date) => dates.includes(date));
+  const [pastMeals, upcomingMeals] = partition(weekMeals, ({ entry }) => entry.date < today);
+  // The meals of other weeks use the same stock.
+  const allUpcomingMeals = listUncookedMeals(input, (date) => date >= today);
+  const shortIngredients = listShortIngredients(allUpcomingMeals, matcher).filter(({ meal }) =>
+    dates.includes(meal.entry.date),
+  );
   return {
     missing: [
       ...sumByFood(listMissingIngredients(upcomingMeals, matcher), 'upcoming', rows),
       ...sumByFood(listMissingIngredients(pastMeals, matcher), 'past', rows),
     ],
-    shortfalls: sumByFood(listShortIngredients(upcomingMeals, matcher), 'shortfall', rows),
+    shortfalls: sumByFood(shortIngredients, 'shortfall', rows),
   };
 }

@@ -28,6 +28,12 @@ describe('summarizeMeals', () => {
     ]);
   });
 
+  it('names the ingredients that the kitchen has too little of', () => {
+    const recipe = { ...omelet, ingredients: [buildIngredient('egg', 4, 'pcs')] };
+    const [summary] = summarizeSuggestion(recipe, { items: [buildItem('egg', { quantity: 1 })] });
+    expect(summary.shortNames).toEqual(['egg']);
+  });
+
   it('uses the stored version of an edited own recipe', () => {
     const editedRecipe = { ...ownOmelet, title: 'Green omelet' };
     expect(summarizeSuggestion(ownOmelet, { storedRecipes: [editedRecipe] })[0].recipe).toBe(editedRecipe);

@@ -91,7 +91,9 @@ export type RowEdit = Partial<
 
 function applyRowEdit(row: ReviewRow, edit: RowEdit): ReviewRow {
   const { name = row.name } = edit;
-  if (normalizeName(name) === normalizeName(row.name)) return { ...row, ...edit };
+  if (normalizeName(name) === normalizeName(row.name)) {
+    return { ...row, ...edit, isCountedByUser: row.isCountedByUser || edit.quantity !== undefined };
+  }
   // The previous name becomes an alternative, so that a wrong tap is undone with one more.
   const alternatives = [row.name, ...row.alternatives.filter((alternative) => alternative !== name)];
   return { ...row, kept: true, ...edit, alternatives, isNamedByUser: true, isFromLabel: false };

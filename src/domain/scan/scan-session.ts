@@ -14,6 +14,8 @@ const reviewRowSchema = detectionSchema.omit({ boxes: true }).extend({
   confidence: z.number().nullable(),
   /** True once the user has chosen the name, after which the confidence no longer describes it. */
   isNamedByUser: z.boolean(),
+  /** True once the user has changed the quantity. */
+  isCountedByUser: z.boolean().optional(),
   regions: z.array(regionSchema),
   /** Null follows the session's location. */
   location: z.enum(LOCATIONS).nullable(),

@@ -18,6 +18,7 @@ export function toIncomingItem(session: ScanSession, row: ReviewRow): IncomingIt
     location: row.location ?? session.location,
     source: isInPhoto ? 'photo' : 'manual',
     isRecount: session.isRecount,
+    isCountedByUser: row.isCountedByUser,
   };
 }
 

@@ -17,6 +17,7 @@ export const SAMPLE_ROWS: RowTypes = {
     slot: 'dinner',
     recipeId: 'omelet',
     note: null,
+    servings: null,
     cookedRecipeId: null,
     title: 'Omelet',
   },

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { getUsualLocation, toTypedFood } from '@domain/inventory/typed-food';
-import type { ParsedLine } from '@domain/parsing/parse-line';
+import { useWatch } from 'react-hook-form';
 import { FieldError } from '@presentation/base/forms/field';
 import { useAddToKitchen } from '@presentation/base/hooks/use-add-to-kitchen';
 import { useDiscardGuard } from '@presentation/base/hooks/use-discard-guard';
@@ -18,6 +17,7 @@ import { Button } from '@presentation/base/widgets/button';
 import { SectionHeader } from '@presentation/base/widgets/section-header';
 import { strings } from '@presentation/i18n/strings';
 import type { StackScreenProps } from '@presentation/navigation/routes';
+import { useAddLines } from './use-add-lines';
 import { useItemPresets } from './use-item-presets';
 
 export function AddItemScreen({ navigation, route }: StackScreenProps<'AddItem'>): ReactElement {
@@ -33,8 +33,12 @@ export function AddItemScreen({ navigation, route }: StackScreenProps<'AddItem'>
     bestBefore: null,
   });
   useItemPresets(form, fixedLocation);
+  const { addLines, hasAddedLines } = useAddLines(form, fixedLocation);
   const { textState, hasPendingText, errorMessage, addPendingLines } = usePendingLines(addLines);
-  const allowLeaving = useDiscardGuard(form.formState.isDirty || hasPendingText);
+  const hasEdits = form.formState.isDirty || hasPendingText;
+  const allowLeaving = useDiscardGuard(hasEdits);
+  const hasName = useWatch({ control: form.control, name: 'name' }).trim() !== '';
+  const isDone = hasAddedLines && !hasEdits && !hasName;
 
   function closeScreen(): void {
     allowLeaving();
@@ -50,29 +54,18 @@ export function AddItemScreen({ navigation, route }: StackScreenProps<'AddItem'>
     }
   }
 
-  async function addLines(lines: ParsedLine[]): Promise<boolean> {
-    return addToKitchen(
-      lines.map((line) => ({
-        ...toTypedFood(line),
-        location: fixedLocation ?? getUsualLocation(line.name),
-        bestBefore: null,
-        source: 'manual',
-      })),
-    );
-  }
-
   const submitScreen = useSingleFlight(async () => {
     // The screen can still be tapped while it animates out.
     if (!navigation.isFocused() || !(await addPendingLines())) return;
-    const hasOnlyQuickAddText = hasPendingText && form.getValues('name').trim() === '';
-    if (hasOnlyQuickAddText) closeScreen();
+    const hasOnlyQuickAddText = hasPendingText && !hasName;
+    if (isDone || hasOnlyQuickAddText) closeScreen();
     else await submitItemForm(form, addItem);
   });
 
   return (
     <Screen
       header={<StackHeader title={strings.screenTitles.AddItem} dismissal="close" />}
-      footer={<Button label={strings.item.submit} onPress={submitScreen} />}
+      footer={<Button label={isDone ? strings.common.done : strings.item.submit} onPress={submitScreen} />}
     >
       <ScreenScrollView>
         <QuickAddField

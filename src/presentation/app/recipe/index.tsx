@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useLayout } from '@presentation/base/hooks/use-layout';
-import { useProfile } from '@presentation/base/hooks/use-session';
+import { useHousehold, useProfile } from '@presentation/base/hooks/use-session';
 import { MissingRecipeScreen } from '@presentation/base/recipes/missing-recipe-screen';
 import { useRecipe } from '@presentation/base/recipes/use-recipe';
 import { strings } from '@presentation/i18n/strings';
@@ -17,7 +17,9 @@ import { RecipeSteps } from './sections/recipe-steps';
 export function RecipeScreen({ route }: StackScreenProps<'Recipe'>): ReactElement {
   const { recipeId, planEntryId } = route.params;
   const recipe = useRecipe(recipeId);
-  const [servings, setServings] = useState(useProfile().householdSize);
+  const { householdSize } = useProfile();
+  const plannedServings = useHousehold(({ plan }) => plan.find(({ id }) => id === planEntryId)?.servings);
+  const [servings, setServings] = useState(plannedServings ?? householdSize);
   const Layout = useLayout().isWide ? TwoColumnLayout : SingleColumnLayout;
   if (!recipe) return <MissingRecipeScreen title={strings.screenTitles.Recipe} />;
 

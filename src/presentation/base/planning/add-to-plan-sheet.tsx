@@ -21,10 +21,11 @@ const UPCOMING_DAY_COUNT = 7;
 interface AddToPlanSheetProps {
   /** The unscaled recipe. It is stored with the plan entry if it is not stored yet. */
   recipe: Recipe;
+  servings: number;
   onClose: () => void;
 }
 
-export function AddToPlanSheet({ recipe, onClose }: AddToPlanSheetProps): ReactElement {
+export function AddToPlanSheet({ recipe, servings, onClose }: AddToPlanSheetProps): ReactElement {
   const today = useToday();
   const planEditor = usePlanEditor();
   const [slot, setSlot] = useState<MealSlot>(recipe.mealType === 'any' ? 'dinner' : recipe.mealType);
@@ -32,7 +33,7 @@ export function AddToPlanSheet({ recipe, onClose }: AddToPlanSheetProps): ReactE
   const upcomingDates = times(UPCOMING_DAY_COUNT, (dayOffset) => addDaysToDate(today, dayOffset));
 
   const addRecipe = useSingleFlight(async (position: PlanPosition) => {
-    if (await planEditor.setRecipe(position, recipe)) onClose();
+    if (await planEditor.setRecipe(position, recipe, servings)) onClose();
   });
 
   return (

@@ -16,7 +16,7 @@ import type { Recipe } from '@domain/recipe/recipe';
 import { listShareReductions, removePlanShare } from '@domain/shopping/plan-share';
 import { confirmAction, showDialog } from '@presentation/base/feedback/dialog';
 import { useCommit } from '@presentation/base/hooks/use-commit';
-import { useSession } from '@presentation/base/hooks/use-session';
+import { useProfile, useSession } from '@presentation/base/hooks/use-session';
 import { useToday } from '@presentation/base/hooks/use-today';
 import { strings } from '@presentation/i18n/strings';
 import { confirmListReduction } from './confirm-list-reduction';
@@ -37,7 +37,8 @@ interface SlotEdit {
 
 /** Each edit is one commit with Undo. It resolves to false when it is canceled or the commit fails. */
 interface PlanEditor {
-  setRecipe(target: SlotTarget, recipe: Recipe): Promise<boolean>;
+  /** `servings` defaults to the household size. */
+  setRecipe(target: SlotTarget, recipe: Recipe, servings?: number): Promise<boolean>;
   setNote(target: SlotTarget, note: string): Promise<boolean>;
   copyEntry(entry: PlanEntry, position: PlanPosition): Promise<boolean>;
   moveEntry(entry: PlanEntry, position: PlanPosition): Promise<boolean>;
@@ -47,6 +48,7 @@ interface PlanEditor {
 export function usePlanEditor(): PlanEditor {
   const { household, repository } = useSession();
   const commitChanges = useCommit();
+  const { householdSize } = useProfile();
   const today = useToday();
 
   function getTitle(entry: PlanEntry): string {
@@ -113,11 +115,18 @@ export function usePlanEditor(): PlanEditor {
 
   return {
     moveEntry,
-    setRecipe: (target, recipe) =>
+    setRecipe: (target, recipe, servings) =>
       editSlot({
         target,
         recipeId: recipe.id,
-        createChanges: (rows) => planRecipe(rows, target, recipe, repository.getCurrentTime()),
+        createChanges: (rows) =>
+          planRecipe(
+            rows,
+            target,
+            recipe,
+            repository.getCurrentTime(),
+            servings === householdSize ? null : servings,
+          ),
         undoMessage: strings.plan.describePlanned(recipe.title, formatPosition(target, today)),
       }),
     setNote: (target, note) =>

@@ -23,11 +23,14 @@ export const RecipeRow = memo(function RecipeRow({ recipe, onPress }: RecipeRowP
   const matcher = useFoodMatcher();
   const { diets } = useProfile();
   const coverage = computeCoverage(recipe.ingredients, matcher);
-  const [conflict] = checkRecipeDiets(recipe.ingredients, diets, matcher).conflicts;
+  const { conflicts } = checkRecipeDiets(recipe.ingredients, diets, matcher);
+  const brokenDiets = diets.filter((diet) =>
+    conflicts.some((conflict) => conflict.brokenDiets.includes(diet)),
+  );
 
   const coverageText = strings.recipe.describeCoverage(coverage);
   const minutesText = recipe.minutes === null ? null : strings.recipe.describeMinutes(recipe.minutes);
-  const conflictText = conflict ? strings.recipe.describeBrokenDiets(conflict.brokenDiets) : null;
+  const conflictText = brokenDiets.length > 0 ? strings.recipe.describeBrokenDiets(brokenDiets) : null;
 
   return (
     <Pressable

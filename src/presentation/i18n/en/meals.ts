@@ -31,6 +31,7 @@ export const meals = {
   sortOrders: { coverage: 'Coverage', time: 'Time' },
   describeUseSoon: (names: readonly string[]): string => `Uses up ${abbreviateNames(names)}`,
   describeMissing: (names: readonly string[]): string => `Need ${abbreviateNames(names)}`,
+  describeShort: (names: readonly string[]): string => `Low on ${abbreviateNames(names)}`,
   showOthers: 'Show others',
   exhaustedTitle: "You've seen every idea for now",
   exhaustedHint: 'Add more food for new ones, or tap Find meals to start over.',

@@ -16,6 +16,13 @@ import { strings } from '@presentation/i18n/strings';
 const COVER_HEIGHT = 124;
 const COVER_SPREAD_FACTOR = 1.4;
 
+function describePurchases({ coverage, shortNames }: MealSummary): string {
+  const missingNames = uniq(coverage.missing.map(({ name }) => formatInlineFoodName(name)));
+  if (missingNames.length > 0) return strings.meals.describeMissing(missingNames);
+  if (shortNames.length === 0) return strings.recipe.nothingToBuy;
+  return strings.meals.describeShort(shortNames.map((name) => formatInlineFoodName(pluralizeName(name))));
+}
+
 interface MealCardProps {
   meal: MealSummary;
   servings: number;
@@ -32,9 +39,7 @@ export const MealCard = memo(function MealCard({ meal, servings, onPress }: Meal
     strings.recipe.describeServings(servings),
   ];
   const coverageText = strings.recipe.describeCoverage(coverage);
-  const missingNames = uniq(coverage.missing.map(({ name }) => formatInlineFoodName(name)));
-  const missingText =
-    missingNames.length > 0 ? strings.meals.describeMissing(missingNames) : strings.recipe.nothingToBuy;
+  const missingText = describePurchases(meal);
   const useSoonNames = useSoonItems.map(({ name, quantity }) =>
     formatInlineFoodName(quantity === 1 ? name : pluralizeName(name)),
   );

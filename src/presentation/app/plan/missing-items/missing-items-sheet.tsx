@@ -58,11 +58,19 @@ export function MissingItemsSheet({ weekLabel, selection, onClose }: MissingItem
     );
   }
 
+  const hasCustomServings = selection.groups
+    .flatMap((group) => group.needs)
+    .some((need) => need.meals.some(({ entry }) => entry.servings !== null));
+
   return (
     <Sheet
       title={strings.plan.needs.title}
       onClose={onClose}
-      header={<Text color="muted">{strings.plan.needs.describeScope(weekLabel, householdSize)}</Text>}
+      header={
+        <Text color="muted">
+          {hasCustomServings ? weekLabel : strings.plan.needs.describeScope(weekLabel, householdSize)}
+        </Text>
+      }
       footer={
         isFullyListed ? (
           <Button label={strings.plan.needs.openList} variant="tonal" onPress={openShoppingList} />

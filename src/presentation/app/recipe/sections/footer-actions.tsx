@@ -36,7 +36,9 @@ export function FooterActions({ recipe, servings, planEntryId }: FooterActionsPr
         onPress={() => navigation.navigate('Cook', { recipeId: recipe.id, servings, planEntryId })}
         style={styles.button}
       />
-      {isSheetOpen && <AddToPlanSheet recipe={recipe} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <AddToPlanSheet recipe={recipe} servings={servings} onClose={() => setIsSheetOpen(false)} />
+      )}
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { SIZE, SPACE } from '@presentation/base/theme/tokens';
 import { AmountStepper } from '@presentation/base/widgets/amount-stepper';
 import { Badge } from '@presentation/base/widgets/badge';
 import { Checkbox } from '@presentation/base/widgets/checkbox';
-import { Chip, ChipRow } from '@presentation/base/widgets/chip';
+import { ChipRow } from '@presentation/base/widgets/chip';
 import { FoodRow } from '@presentation/base/widgets/food-row';
 import { SwipeToDelete } from '@presentation/base/widgets/swipe-to-delete';
 import { Text } from '@presentation/base/widgets/text';
@@ -19,6 +19,7 @@ import { strings } from '@presentation/i18n/strings';
 import type { ReviewActions } from '../use-review-actions';
 import type { RowPreview } from '../use-row-previews';
 import { AlternativeChips } from './alternative-chips';
+import { RowActions } from './row-actions';
 
 const CONFIDENCE_TONES: Record<ConfidenceLevel, Tone> = {
   sure: 'primary',
@@ -98,20 +99,11 @@ export const DetectionRow = memo(function DetectionRow({
           {isNarrow && <ChipRow>{stepper}</ChipRow>}
           {hasAlternatives && <AlternativeChips row={row} actions={actions} />}
           {isSelected && (
-            <ChipRow>
-              <Chip
-                label={strings.review.edit}
-                accessibilityLabel={strings.common.describeEdit(name)}
-                icon="create-outline"
-                onPress={() => actions.openSheet({ type: 'edit', row, unit: mergedUnit })}
-              />
-              <Chip
-                label={strings.review.remove}
-                accessibilityLabel={strings.review.describeRemove(name)}
-                icon="trash-outline"
-                onPress={removeRow}
-              />
-            </ChipRow>
+            <RowActions
+              name={name}
+              onEdit={() => actions.openSheet({ type: 'edit', row, unit: mergedUnit })}
+              onRemove={removeRow}
+            />
           )}
         </View>
       )}
