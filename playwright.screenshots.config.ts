@@ -2,6 +2,8 @@ import { defineConfig } from '@playwright/test';
 import testConfig from './playwright.config';
 
 const VIEWPORTS = [
+  // A 390 x 844 phone at 200% zoom.
+  { width: 195, height: 422 },
   { width: 320, height: 640 },
   { width: 390, height: 844 },
   { width: 1280, height: 800 },

@@ -1,6 +1,9 @@
 import { expect } from '@playwright/test';
+import range from 'lodash/range';
+import { buildItem } from '@domain/household/__fixtures__/row-builders';
 import { createDemoKitchen } from '../../dev/demo-kitchen/demo-kitchen';
 import { test } from '../support/browser-test';
+import { getButton } from '../support/locators';
 
 const MAX_TAB_PRESS_COUNT = 60;
 
@@ -46,4 +49,24 @@ test('Escape closes a sheet and returns the focus', async ({ page, openApp }) =>
   await page.keyboard.press('Escape');
 
   await expect(deleteButton).toBeFocused();
+});
+
+test('Tab reaches the rows of a long list in order', async ({ page, openApp }) => {
+  const names = range(10, 50).map((number) => `Food ${number}`);
+  await openApp({ rows: { inventory: names.map((name) => buildItem(name, { quantity: null })) } });
+  await page.getByRole('textbox', { name: 'Search your kitchen' }).focus();
+
+  for (const name of names) {
+    await getButton(page, name).waitFor({ state: 'attached' });
+    await page.keyboard.press('Tab');
+    await expect(getButton(page, name)).toBeFocused();
+  }
+});
+
+test('Back returns the focus to the button that opened the screen', async ({ page, openApp }) => {
+  await openApp();
+  await getButton(page, 'Settings').press('Enter');
+  await getButton(page, 'Back').press('Enter');
+
+  await expect(getButton(page, 'Settings')).toBeFocused();
 });

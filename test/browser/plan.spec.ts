@@ -53,7 +53,7 @@ test.describe('on a Thursday', () => {
     await getButton(page, 'Increase servings').click();
     const servingsText = await page.getByText(/^Serves /).textContent();
     await getButton(page, 'Add to plan').click();
-    await getButton(page, /^Today/).click();
+    await getButton(page, /, Today:/).click();
     await getButton(page, 'Undo').waitFor();
 
     await page.goto('/plan');

@@ -19,7 +19,7 @@ test('Meals is accessible', async ({ page, inspectScreen, network }) => {
   await inspectScreen('meals-failed');
 
   await pressButton(page, 'Try again');
-  await page.getByRole('heading', { name: 'Made for your kitchen' }).waitFor();
+  await page.getByRole('region', { name: 'Made for your kitchen' }).waitFor();
   await inspectScreen('meals');
 
   await network.setOffline(true);

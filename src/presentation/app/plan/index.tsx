@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFocusedHousehold } from '@presentation/base/hooks/use-focused-household';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { useOfflineSubtitle } from '@presentation/base/hooks/use-offline-subtitle';
 import { useHousehold } from '@presentation/base/hooks/use-session';
 import { useToday } from '@presentation/base/hooks/use-today';
@@ -18,6 +19,7 @@ import { useWeek } from './use-week';
 import { WeekNavigator } from './week-navigator';
 
 export function PlanScreen(): ReactElement {
+  const { isExtraNarrow } = useLayout();
   const today = useToday();
   const [week, setWeekOffset] = useWeek(today);
   const interaction = usePlanInteraction(today);
@@ -36,7 +38,7 @@ export function PlanScreen(): ReactElement {
     <Chip
       label={strings.plan.editing.start}
       accessibilityLabel={strings.plan.editing.startLabel}
-      icon="pencil"
+      icon={isExtraNarrow ? undefined : 'pencil'}
       onPress={interaction.startEditing}
     />
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { SIZE, SPACE } from '@presentation/base/theme/tokens';
 import { IconButton } from '@presentation/base/widgets/icon-button';
 import { Pressable } from '@presentation/base/widgets/pressable';
@@ -15,14 +16,19 @@ interface WeekNavigatorProps {
 }
 
 export function WeekNavigator({ week, onChangeOffset }: WeekNavigatorProps): ReactElement {
+  const { isExtraNarrow } = useLayout();
   const dateRange = (
-    <Text variant="heading" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    <Text
+      variant={isExtraNarrow ? 'captionStrong' : 'heading'}
+      align="center"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
       {week.label}
     </Text>
   );
 
   return (
-    <View style={styles.navigator}>
+    <View style={[styles.navigator, isExtraNarrow && styles.compactNavigator]}>
       <IconButton
         label={strings.plan.previousWeek}
         icon="chevron-back"
@@ -66,6 +72,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.xs,
   },
+  compactNavigator: { gap: 0, paddingHorizontal: SPACE.xs },
   center: { flex: 1 },
   resetButton: { minHeight: SIZE.touchTarget, justifyContent: 'center' },
 });

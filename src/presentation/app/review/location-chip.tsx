@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { LOCATIONS, type StorageLocation } from '@domain/inventory/location';
 import { showDialog } from '@presentation/base/feedback/dialog';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { Chip } from '@presentation/base/widgets/chip';
 import { strings } from '@presentation/i18n/strings';
 
@@ -11,6 +12,7 @@ export function LocationChip({
   value: StorageLocation;
   onChange: (location: StorageLocation) => void;
 }): ReactElement {
+  const { isExtraNarrow } = useLayout();
   const label = strings.terms.locations[value];
 
   async function chooseLocation(): Promise<void> {
@@ -29,7 +31,7 @@ export function LocationChip({
     <Chip
       label={label}
       accessibilityLabel={strings.review.describeLocation(label)}
-      trailingIcon="chevron-down"
+      trailingIcon={isExtraNarrow ? undefined : 'chevron-down'}
       onPress={chooseLocation}
     />
   );

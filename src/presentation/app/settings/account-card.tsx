@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { useHousehold, useSession } from '@presentation/base/hooks/use-session';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
@@ -11,14 +12,17 @@ import { strings } from '@presentation/i18n/strings';
 
 export function AccountCard(): ReactElement {
   const styles = useStyles();
+  const { isExtraNarrow } = useLayout();
   const { user } = useSession();
   const pendingWriteCount = useHousehold((snapshot) => snapshot.pendingWriteCount);
 
   return (
     <Card style={styles.card}>
-      <View style={styles.avatar}>
-        <Picture id="frying-pan" size={40} />
-      </View>
+      {!isExtraNarrow && (
+        <View style={styles.avatar}>
+          <Picture id="frying-pan" size={40} />
+        </View>
+      )}
       <View style={styles.texts}>
         <View>
           <Text variant="heading" numberOfLines={1}>

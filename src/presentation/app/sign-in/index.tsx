@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, showErrorToast } from '@presentation/base/feedback/toast';
 import { useServices } from '@presentation/base/hooks/use-services';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { Screen, ScreenScrollView } from '@presentation/base/layout/screen';
 import { SPACE } from '@presentation/base/theme/tokens';
 import { BrandMark } from '@presentation/base/widgets/brand-mark';
@@ -15,6 +16,7 @@ import { FridgeIllustration } from './fridge-illustration';
 export function SignInScreen(): ReactElement {
   const { auth } = useServices().adapters;
   const insets = useSafeAreaInsets();
+  const { isExtraNarrow } = useLayout();
   const [isBusy, setIsBusy] = useState(false);
 
   async function signIn(): Promise<void> {
@@ -29,7 +31,7 @@ export function SignInScreen(): ReactElement {
     <Screen>
       <ScreenScrollView contentContainerStyle={[styles.content, { paddingTop: insets.top + SPACE.xxl }]}>
         <BrandMark />
-        <FridgeIllustration />
+        {!isExtraNarrow && <FridgeIllustration />}
         <View style={styles.group}>
           <Text variant="display" role="heading">
             {strings.common.tagline}

@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACE.lg,
   },
   // On iOS, `display: none` would unmount the native camera view.
-  hidden: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+  hidden: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
 });

@@ -116,6 +116,6 @@ const useStyles = createStylesHook(({ colors, shadows }) => ({
     boxShadow: shadows.floating,
   },
   errorCard: { backgroundColor: colors.dangerFill },
-  message: { flex: 1, paddingHorizontal: 6, paddingVertical: SPACE.md },
+  message: { flex: 1, minWidth: 0, paddingHorizontal: 6, paddingVertical: SPACE.md },
   action: { minHeight: SIZE.touchTarget, justifyContent: 'center', paddingHorizontal: SPACE.sm },
 }));

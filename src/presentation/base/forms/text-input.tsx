@@ -5,6 +5,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
 import { useIsKeyboardVisible } from '@presentation/base/hooks/use-is-keyboard-visible';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { createStylesHook, useTheme } from '@presentation/base/theme/theme';
 import { SPACE } from '@presentation/base/theme/tokens';
 import { TYPOGRAPHY } from '@presentation/base/theme/typography';
@@ -32,6 +33,7 @@ export function TextInput({
   ...props
 }: TextInputProps): ReactElement {
   const { colors, scheme } = useTheme();
+  const { isExtraNarrow } = useLayout();
   const frameStyles = useInputFrameStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -45,7 +47,7 @@ export function TextInput({
       onLayout={revealField}
       style={[frameStyles.frame, isFocused && frameStyles.focused, isInvalid && frameStyles.invalid]}
     >
-      {icon && <Icon name={icon} color="muted" />}
+      {icon && !isExtraNarrow && <Icon name={icon} color="muted" />}
       <NativeTextInput
         {...props}
         aria-label={label}

@@ -27,7 +27,7 @@ export interface SheetProps {
 export function SheetFrame({ title, onClose, header, footer, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { isWide } = useLayout();
+  const { isWide, isExtraNarrow } = useLayout();
 
   // The second half of a double tap would otherwise land on whatever appears under the finger.
   const [isBlockingTaps, setIsBlockingTaps] = useState(true);
@@ -68,10 +68,10 @@ export function SheetFrame({ title, onClose, header, footer, children }: SheetPr
       >
         <View style={styles.titleRow}>
           <Text
-            variant="title"
+            variant={isExtraNarrow ? 'heading' : 'title'}
             role="heading"
             aria-level={2}
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={isExtraNarrow ? 2 : 1.5}
             style={styles.title}
           >
             {title}

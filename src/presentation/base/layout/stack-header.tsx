@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { SIZE, SPACE } from '@presentation/base/theme/tokens';
 import { IconButton } from '@presentation/base/widgets/icon-button';
 import { Text } from '@presentation/base/widgets/text';
@@ -15,9 +16,10 @@ interface StackHeaderProps {
 
 export function StackHeader({ title, dismissal = 'back', action }: StackHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const { isExtraNarrow } = useLayout();
   return (
-    <View style={styles.header}>
-      <View style={styles.side}>
+    <View style={[styles.header, isExtraNarrow && styles.compactHeader]}>
+      <View style={!isExtraNarrow && styles.side}>
         <IconButton
           label={strings.common[dismissal]}
           icon={dismissal === 'back' ? 'chevron-back' : 'close'}
@@ -48,6 +50,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.md,
     paddingBottom: SPACE.sm,
   },
+  compactHeader: { gap: SPACE.xs, paddingHorizontal: SPACE.xs, paddingTop: SPACE.xs },
   side: { flex: 1, minWidth: SIZE.touchTarget },
   end: { alignItems: 'flex-end' },
   title: { flexShrink: 1 },

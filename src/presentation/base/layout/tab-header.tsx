@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { SPACE } from '@presentation/base/theme/tokens';
 import { IconButton } from '@presentation/base/widgets/icon-button';
 import { Text } from '@presentation/base/widgets/text';
@@ -15,13 +16,23 @@ interface TabHeaderProps {
 
 export function TabHeader({ title, subtitle, actions }: TabHeaderProps): ReactElement {
   const navigation = useNavigation();
+  const { isExtraNarrow } = useLayout();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isExtraNarrow && styles.compactHeader]}>
       <View style={styles.texts}>
-        <Text variant="display" role="heading" maxFontSizeMultiplier={1.4}>
+        <Text
+          variant={isExtraNarrow ? 'heading' : 'display'}
+          role="heading"
+          maxFontSizeMultiplier={isExtraNarrow ? 2 : 1.4}
+        >
           {title}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text
+          variant="caption"
+          color="muted"
+          numberOfLines={isExtraNarrow ? 1 : undefined}
+          maxFontSizeMultiplier={1.4}
+        >
           {subtitle}
         </Text>
       </View>
@@ -43,6 +54,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.lg,
     paddingTop: SPACE.lg,
     paddingBottom: SPACE.sm,
+  },
+  compactHeader: {
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.xs,
   },
   texts: { flex: 1 },
 });

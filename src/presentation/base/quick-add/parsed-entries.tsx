@@ -5,6 +5,7 @@ import { formatFoodName } from '@domain/food/inflect-name';
 import { getFoodPicture } from '@domain/food/picture';
 import { toTypedFood } from '@domain/inventory/typed-food';
 import type { ParsedEntry } from '@domain/parsing/parse-list';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
 import { AmountPill } from '@presentation/base/widgets/badge';
@@ -18,6 +19,7 @@ const MAX_HEIGHT_RATIO = 0.24;
 
 function EntryRow({ entry: { text, result } }: { entry: ParsedEntry }): ReactElement {
   const styles = useStyles();
+  const { isExtraNarrow } = useLayout();
   if (!result.ok) {
     return (
       <View style={styles.row}>
@@ -36,7 +38,7 @@ function EntryRow({ entry: { text, result } }: { entry: ParsedEntry }): ReactEle
   const food = toTypedFood(result.value);
   return (
     <View style={styles.row}>
-      <Picture id={getFoodPicture(food.name)} size={24} />
+      {!isExtraNarrow && <Picture id={getFoodPicture(food.name)} size={24} />}
       <Text variant="label" style={styles.name}>
         {formatFoodName(food.name)}
       </Text>

@@ -4,6 +4,7 @@ import { computeCoverage } from '@domain/recipe/coverage';
 import type { Recipe } from '@domain/recipe/recipe';
 import { checkRecipeDiets } from '@domain/recipe/recipe-diets';
 import { useProfile } from '@presentation/base/hooks/use-session';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
 import { Badge } from '@presentation/base/widgets/badge';
 import { Pressable } from '@presentation/base/widgets/pressable';
@@ -20,6 +21,7 @@ interface RecipeRowProps {
 
 /** A compact row with live coverage. It has no background, so it belongs in a RowCard or CardSegment. */
 export const RecipeRow = memo(function RecipeRow({ recipe, onPress }: RecipeRowProps): ReactElement {
+  const { isExtraNarrow } = useLayout();
   const matcher = useFoodMatcher();
   const { diets } = useProfile();
   const coverage = computeCoverage(recipe.ingredients, matcher);
@@ -38,7 +40,7 @@ export const RecipeRow = memo(function RecipeRow({ recipe, onPress }: RecipeRowP
       onPress={() => onPress(recipe)}
       style={styles.row}
     >
-      <RecipeThumbnail recipe={recipe} size={60} />
+      {!isExtraNarrow && <RecipeThumbnail recipe={recipe} size={60} />}
       <View style={styles.texts}>
         <Text variant="rowTitle" numberOfLines={2}>
           {recipe.title}

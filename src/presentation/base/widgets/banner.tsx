@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { TONE_COLORS, type Tone } from '@presentation/base/theme/colors';
-import { useTheme } from '@presentation/base/theme/theme';
+import { useFillStyles } from '@presentation/base/theme/theme';
 import { RADIUS, SIZE, SPACE } from '@presentation/base/theme/tokens';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -16,12 +17,16 @@ interface BannerProps {
 
 /** An inline notice. */
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
+  const { isExtraNarrow } = useLayout();
   const { text, fill } = TONE_COLORS[tone];
-  const backgroundColor = useTheme().colors[fill];
+  const fillStyles = useFillStyles();
 
   return (
-    <View role={tone === 'danger' ? 'alert' : 'status'} style={[styles.banner, { backgroundColor }]}>
-      <Icon name={icon} color={text} />
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[styles.banner, isExtraNarrow && styles.stacked, fillStyles[fill]]}
+    >
+      {!isExtraNarrow && <Icon name={icon} color={text} />}
       <View style={styles.texts}>
         <Text variant="label" color={text}>
           {title}
@@ -46,5 +51,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: RADIUS.lg,
   },
-  texts: { flex: 1, paddingVertical: 10 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
 });

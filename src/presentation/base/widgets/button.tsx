@@ -1,5 +1,7 @@
+import noop from 'lodash/noop';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import type { ColorName } from '@presentation/base/theme/colors';
 import { createStylesHook, useFillStyles, useTheme } from '@presentation/base/theme/theme';
 import { RADIUS, SIZE, SPACE } from '@presentation/base/theme/tokens';
@@ -40,6 +42,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
+  const { isExtraNarrow } = useLayout();
   const styles = useStyles();
   const fillStyles = useFillStyles();
   const { text, fill } = VARIANT_COLORS[variant];
@@ -47,14 +50,15 @@ export function Button({
   return (
     <Pressable
       label={count === undefined ? label : `${label}, ${count}`}
-      onPress={onPress}
-      disabled={disabled || isBusy}
+      // Disabling a busy button would drop the keyboard's focus.
+      onPress={isBusy ? noop : onPress}
+      disabled={disabled}
       aria-busy={isBusy}
       style={[styles.button, fill && fillStyles[fill], variant === 'outline' && styles.outline, style]}
     >
       {isBusy && <ActivityIndicator color={colors[text]} aria-hidden />}
       {!isBusy && icon && <Icon name={icon} color={text} />}
-      <Text variant="heading" color={text} align="center" style={styles.label}>
+      <Text variant={isExtraNarrow ? 'label' : 'heading'} color={text} align="center" style={styles.label}>
         {label}
       </Text>
       {count !== undefined && (

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PictureId } from '@domain/food/picture';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
 import { Picture } from './picture';
@@ -19,21 +20,24 @@ interface EmptyStateProps {
 /** The layout of every empty and error state. */
 export function EmptyState({ picture, accents, title, message, children }: EmptyStateProps): ReactElement {
   const styles = useStyles();
+  const { isExtraNarrow } = useLayout();
   return (
     <View style={styles.container}>
-      <View style={styles.plate}>
-        <Picture id={picture} size={76} />
-        {accents && (
-          <>
-            <View style={styles.leftAccent}>
-              <Picture id={accents[0]} size={40} />
-            </View>
-            <View style={styles.rightAccent}>
-              <Picture id={accents[1]} size={36} />
-            </View>
-          </>
-        )}
-      </View>
+      {!isExtraNarrow && (
+        <View style={styles.plate}>
+          <Picture id={picture} size={76} />
+          {accents && (
+            <>
+              <View style={styles.leftAccent}>
+                <Picture id={accents[0]} size={40} />
+              </View>
+              <View style={styles.rightAccent}>
+                <Picture id={accents[1]} size={36} />
+              </View>
+            </>
+          )}
+        </View>
+      )}
       <View aria-live="polite" style={styles.column}>
         <Text variant="heading" align="center" role="heading" aria-level={2}>
           {title}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { createStylesHook } from '@presentation/base/theme/theme';
 import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
 import { Button, type ButtonProps } from './button';
@@ -12,11 +13,12 @@ export function FloatingButtons({ children }: { children: ReactNode }): ReactEle
   return <View style={useStyles().row}>{children}</View>;
 }
 
-export function FloatingButton(props: Omit<ButtonProps, 'style'>): ReactElement {
+export function FloatingButton({ icon, ...props }: Omit<ButtonProps, 'style'>): ReactElement {
   const styles = useStyles();
+  const { isExtraNarrow } = useLayout();
   return (
     <View style={styles.background}>
-      <Button {...props} style={styles.button} />
+      <Button {...props} icon={isExtraNarrow ? undefined : icon} style={styles.button} />
     </View>
   );
 }

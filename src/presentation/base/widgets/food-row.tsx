@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatFoodName } from '@domain/food/inflect-name';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
-import { AmountPill } from './badge';
+import { AmountPill, Badge } from './badge';
 import { FoodTile } from './picture';
 import { Pressable } from './pressable';
 import { Text } from './text';
@@ -29,17 +30,19 @@ export function FoodRow({
   trailing,
   action,
 }: FoodRowProps): ReactElement {
+  const { isExtraNarrow } = useLayout();
   const contentStyle = [styles.content, !leading && styles.startInset, !trailing && styles.endInset];
   const content = (
     <>
-      <FoodTile name={name} />
+      {!isExtraNarrow && <FoodTile name={name} />}
       <View style={styles.texts}>
         <Text variant="rowTitle" style={hasStrikethrough && styles.strikethrough}>
           {formatFoodName(name)}
         </Text>
         {details ? <View style={styles.details}>{details}</View> : null}
+        {isExtraNarrow && amount !== '' && <Badge label={amount} />}
       </View>
-      <AmountPill label={amount} />
+      {!isExtraNarrow && <AmountPill label={amount} />}
     </>
   );
 

@@ -1,6 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { BANNER_GRADIENT } from '@presentation/base/theme/colors';
 import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
 import { Text } from './text';
@@ -14,6 +15,7 @@ interface GradientBannerProps {
 }
 
 export function GradientBanner({ title, message, style, children }: GradientBannerProps): ReactElement {
+  const { isExtraNarrow } = useLayout();
   return (
     <LinearGradient
       colors={BANNER_GRADIENT}
@@ -29,7 +31,7 @@ export function GradientBanner({ title, message, style, children }: GradientBann
           {message}
         </Text>
       </View>
-      {children}
+      {!isExtraNarrow && children}
     </LinearGradient>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLayout } from '@presentation/base/hooks/use-layout';
 import { TONE_COLORS } from '@presentation/base/theme/colors';
 import { useTheme } from '@presentation/base/theme/theme';
 import { RADIUS, SPACE } from '@presentation/base/theme/tokens';
@@ -27,11 +28,12 @@ export function MenuRow({
   ...props
 }: MenuRowProps): ReactElement {
   const { colors } = useTheme();
+  const { isExtraNarrow } = useLayout();
   const tone = TONE_COLORS[isDestructive ? 'danger' : 'primary'];
 
   return (
     <Pressable {...props} label={`${title}, ${subtitle}`} style={styles.row}>
-      {icon && (
+      {icon && !isExtraNarrow && (
         <View style={[styles.tile, { backgroundColor: colors[tone.fill] }]}>
           <Icon name={icon} color={tone.text} />
         </View>

@@ -4,7 +4,7 @@ import type { MealType } from '@domain/recipe/recipe';
 
 export const common = {
   appName: 'Rummage',
-  tagline: "Cook what you've\u00a0got.",
+  tagline: "Cook what you've got.",
   add: 'Add',
   back: 'Back',
   cancel: 'Cancel',

@@ -51,6 +51,7 @@ export function TimerControls({ timer }: { timer: StepTimer }): ReactElement {
 const useStyles = createStylesHook(({ colors }) => ({
   panel: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACE.xs,
     padding: 6,
@@ -60,7 +61,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   paused: { backgroundColor: colors.cautionFill },
   texts: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

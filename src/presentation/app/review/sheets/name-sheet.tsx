@@ -63,6 +63,12 @@ export function NameSheet({ region, guesses, onName, onClose, footer }: NameShee
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.md },
-  guesses: { flex: 1 },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.md,
+  },
+  guesses: { flex: 1, minWidth: 120 },
 });
