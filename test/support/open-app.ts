@@ -6,7 +6,7 @@ import type { TestUser } from './test-user';
 export interface OpenAppOptions {
   /** Stored before sign-in. A default profile is included; pass `profile: []` to reach Onboarding. */
   rows?: Partial<HouseholdRows>;
-  /** The URL path to load after sign-in. */
+  /** The URL path to open after sign-in. */
   path?: string;
   camera?: 'device' | 'sample';
 }
@@ -21,7 +21,9 @@ export async function openApp(
   await page.goto(`/?${new URLSearchParams({ user: user.userName, camera })}`);
 
   const signInButton = page.getByRole('button', { name: /Google/ });
+  await page.waitForURL('/sign-in*');
+  // The signed-in navigator starts from the current URL, which saves a second page load.
+  if (path) await page.evaluate((url) => history.replaceState(null, '', url), path);
   await signInButton.click();
   await signInButton.waitFor({ state: 'detached' });
-  if (path) await page.goto(path);
 }
