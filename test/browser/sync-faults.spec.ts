@@ -169,6 +169,7 @@ test('two tabs keep the offline edits of both', async ({ page, context, user, ne
   await expect.poll(() => readRows(user.uid, 'inventory')).toMatchObject([{ quantity: 5 }, { quantity: 9 }]);
 });
 
+// Needs an export, because the development server does not split its bundle.
 test('an edit is sent after the Firestore script has failed to download', async ({ page, user }) => {
   const scriptPattern = /open-firestore-remote/;
   await page.route(scriptPattern, (route) => route.abort());

@@ -12,6 +12,10 @@ describe('applyDetails', () => {
     expect(applyDetails(parseLine('1 kg spinach').value, DETAILS)).toMatchObject({ quantity: 1, unit: 'kg' });
   });
 
+  it('keeps a count of pieces', () => {
+    expect(applyDetails(parseLine('2 lemons').value, DETAILS)).toMatchObject({ quantity: 2, unit: 'pcs' });
+  });
+
   it('keeps the location of the line', () => {
     expect(applyDetails(parseLine('apples in the fridge').value, DETAILS).location).toBe('fridge');
   });

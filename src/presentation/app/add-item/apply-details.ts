@@ -11,7 +11,7 @@ export function applyDetails(line: ParsedLine, details: ItemDetails): IncomingIt
   const food = toTypedFood({ ...line, quantity });
   return {
     ...food,
-    unit: line.hasExplicitUnit ? food.unit : (details.unit ?? food.unit),
+    unit: toTypedFood(line).unit ?? details.unit ?? food.unit,
     location: line.location ?? details.location ?? getUsualLocation(line.name),
     bestBefore: details.bestBefore ?? null,
     source: 'manual',
