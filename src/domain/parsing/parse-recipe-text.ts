@@ -44,26 +44,27 @@ function isFirstStep(line: string, ingredientLines: string[]): boolean {
   return isInstructionLine(line) || (FIRST_LIST_NUMBER.test(line) && isItemText(precedingLine));
 }
 
-/** A dessert or a sauce can also be an ingredient, but would then have an amount like `nextLine` has. */
-function isDishName(name: string, nextLine: string): boolean {
+/** A dessert or a sauce can be an ingredient, so it counts only above a measured item and a method. */
+function isDishName(name: string, bodyLines: string[]): boolean {
   const category = findFood(name)?.category;
   if (category === 'prepared') return true;
-  const nextItem = parseLine(nextLine);
-  const hasNextAmount = nextItem.ok && nextItem.value.quantity !== null;
-  return hasNextAmount && (category === 'dessert' || category === 'condiment');
+  if (category !== 'dessert' && category !== 'condiment') return false;
+  const nextItem = parseLine(bodyLines[0] ?? '');
+  return nextItem.ok && nextItem.value.quantity !== null && bodyLines.some(isInstructionLine);
 }
 
 /** A food name in the first line is the title only when it is a dish, or is set apart from the list. */
-function findTitle(firstLine: string, secondLine: string, hasIngredientsHeading: boolean): string | null {
+function findTitle(firstLine: string, bodyLines: string[]): string | null {
+  const [secondLine = ''] = bodyLines;
   const isStructural = isListHeading(firstLine) || isMethodHeading(firstLine) || isMetadataLine(firstLine);
   if (isStructural || stripBullets(firstLine) !== firstLine) return null;
   const title = getHeadingText(firstLine).replace(TITLE_LABEL, '').replace(SERVINGS_SUFFIX, '');
   if (!titleSchema.safeParse(title).success) return null;
-  if (hasIngredientsHeading) return title;
+  if (bodyLines.some(isIngredientsHeading)) return title;
   if (isInstructionLine(firstLine)) return null;
   const isSetApart = secondLine === '' || isMetadataLine(secondLine) || firstLine.startsWith('#');
   if (!isItemText(title)) return title;
-  return (isSetApart || isDishName(title, secondLine)) && !/\d/.test(title) ? title : null;
+  return (isSetApart || isDishName(title, bodyLines)) && !/\d/.test(title) ? title : null;
 }
 
 /** Assigns each line to a section by the headings. Where a heading is absent, the wording decides. */
@@ -99,9 +100,9 @@ export function parseRecipeText(text: string): Result<ParsedRecipeText, ListProb
   if (isTextTooLong(text)) return createFailure('text-too-long');
   const allLines = splitLines(flattenTables(text));
   const lines = dropWhile(allLines, (line) => line === '').flatMap(splitInlineHeading);
-  const [firstLine = '', secondLine = ''] = lines;
-  const title = findTitle(firstLine, secondLine, lines.some(isIngredientsHeading));
-  const sections = splitSections(title === null ? lines : lines.slice(1));
+  const [firstLine = '', ...bodyLines] = lines;
+  const title = findTitle(firstLine, bodyLines);
+  const sections = splitSections(title === null ? lines : bodyLines);
   const ingredients = extractEntries(sections.ingredients);
   if (!ingredients.ok) return ingredients;
   const titleLine = title === null ? '' : firstLine;
