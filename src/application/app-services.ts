@@ -32,11 +32,10 @@ export async function startAppServices(adapters: AppAdapters): Promise<AppServic
     });
   }
 
-  return {
-    adapters,
-    isOnline,
-    account: createAccountStore(adapters),
-    appearance: await openPreference('appearance', colorSchemeSchema),
-    hasOpenedAlarmSettings: await openPreference('has-opened-alarm-settings', z.boolean()),
-  };
+  const account = createAccountStore(adapters);
+  const [appearance, hasOpenedAlarmSettings] = await Promise.all([
+    openPreference('appearance', colorSchemeSchema),
+    openPreference('has-opened-alarm-settings', z.boolean()),
+  ]);
+  return { adapters, isOnline, account, appearance, hasOpenedAlarmSettings };
 }

@@ -55,11 +55,11 @@ interface WeekNeedsInput {
   matcher: FoodMatcher<InventoryItem>;
 }
 
-function listUncookedMeals(
-  { rows, householdSize }: WeekNeedsInput,
-  isDateIncluded: (date: LocalDate) => boolean,
-): PlannedMeal[] {
-  const entries = rows.plan.filter((entry) => isDateIncluded(entry.date) && !isEntryCooked(entry));
+/** Includes the upcoming meals outside `dates`, because they use the same stock. */
+function listUncookedMeals({ rows, dates, today, householdSize }: WeekNeedsInput): PlannedMeal[] {
+  const entries = rows.plan.filter(
+    (entry) => (dates.includes(entry.date) || entry.date >= today) && !isEntryCooked(entry),
+  );
   return sortBy(entries, ['date', ({ slot }) => MEAL_SLOTS.indexOf(slot)]).flatMap((entry) => {
     const content = resolvePlanEntry(entry, rows.recipes);
     if (content.type !== 'recipe') return [];
@@ -115,12 +115,14 @@ function sumByFood(
 
 export function computeWeekNeeds(input: WeekNeedsInput): WeekNeeds {
   const { rows, dates, today, matcher } = input;
-  const weekMeals = listUncookedMeals(input, (date) => dates.includes(date));
-  const [pastMeals, upcomingMeals] = partition(weekMeals, ({ entry }) => entry.date < today);
-  // The meals of other weeks use the same stock.
-  const allUpcomingMeals = listUncookedMeals(input, (date) => date >= today);
+  const [pastMeals, allUpcomingMeals] = partition(
+    listUncookedMeals(input),
+    ({ entry }) => entry.date < today,
+  );
+  const isInWeek = ({ entry }: PlannedMeal): boolean => dates.includes(entry.date);
+  const upcomingMeals = allUpcomingMeals.filter(isInWeek);
   const shortIngredients = listShortIngredients(allUpcomingMeals, matcher).filter(({ meal }) =>
-    dates.includes(meal.entry.date),
+    isInWeek(meal),
   );
   return {
     missing: [
